@@ -1,0 +1,4 @@
+import './setup';
+
+export * from './calls';
+export * from './triggers';

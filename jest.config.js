@@ -1,0 +1,34 @@
+const inNode = name => ({
+  displayName: name,
+  testEnvironment: 'node',
+  roots: [`<rootDir>/test/${name}`],
+  transform: { '\\.ts$': 'babel-jest' },
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    inNode('unit'),
+    inNode('rules'),
+    inNode('functions'),
+    {
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      roots: ['<rootDir>/test/native'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/test/native/setup.js',
+      ],
+      // The files Metro uses; the CommonJS build is not workletized.
+      moduleNameMapper: {
+        '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [
+        'node_modules/(?!(@?react-native[^/]*|@react-navigation|@?firebase)/)',
+      ],
+    },
+  ],
+};
