@@ -1,7 +1,8 @@
 const inNode = name => ({
   displayName: name,
   testEnvironment: 'node',
-  roots: [`<rootDir>/test/${name}`],
+  roots: ['<rootDir>/test'],
+  testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
   transform: { '\\.ts$': 'babel-jest' },
 });
 
