@@ -10,6 +10,8 @@ export const REFUSAL_CODES = {
   'not-found': 'not-found',
   'no-balance': 'not-found',
   'already-handled': 'failed-precondition',
+  /** The caller themselves decided it earlier, another way. */
+  'already-decided': 'failed-precondition',
   'room-taken': 'failed-precondition',
   'unknown-room': 'failed-precondition',
   'session-over': 'failed-precondition',
@@ -28,7 +30,7 @@ export const refusalDetails = z.object({
   reason: z.custom<RefusalReason>(
     value => typeof value === 'string' && Object.hasOwn(REFUSAL_CODES, value),
   ),
-  /** With `already-handled`: who did it, by name, and the status that they gave it. */
+  /** With `already-handled` and `already-decided`: who did it, by name, and the status that they gave it. */
   by: z.string().nullish(),
   status: z.string().nullish(),
 });
