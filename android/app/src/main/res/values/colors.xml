@@ -1,0 +1,4 @@
+<!-- Written by `npm run icons`. -->
+<resources>
+    <color name="brand">#4F46E5</color>
+</resources>
