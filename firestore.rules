@@ -78,13 +78,13 @@ service cloud.firestore {
     }
 
     match /registers/{sessionId} {
-      function session() {
+      function itsSession() {
         return get(at('sessions', sessionId)).data;
       }
 
       function takesRegister() {
         return holdsAny(['attendance.mark'])
-          && teachesOrOversees(session())
+          && teachesOrOversees(itsSession())
           && isMe(request.resource.data.markedBy);
       }
 
@@ -94,11 +94,11 @@ service cloud.firestore {
           && register.markedAt <= request.time + duration.value(2, 'm');
       }
 
-      function fitsSession(register) {
-        return register.groupId == session().groupId
-          && register.branchId == session().branchId
-          && register.startsAt == session().startsAt
-          && session().status != 'cancelled';
+      function fitsSession(register, session) {
+        return register.groupId == session.groupId
+          && register.branchId == session.branchId
+          && register.startsAt == session.startsAt
+          && session.status != 'cancelled';
       }
 
       // Someone who was marked and then left the roster keeps their mark.
@@ -117,7 +117,7 @@ service cloud.firestore {
 
       function isSound(register, earlierMarks) {
         return isWellFormed(register)
-          && fitsSession(register)
+          && fitsSession(register, itsSession())
           && fitsRoster(register, earlierMarks)
           && bringsRecords(register);
       }
@@ -130,7 +130,7 @@ service cloud.firestore {
       }
 
       allow get: if readsSessions()
-        && (isMissing() || teachesOrOversees(session()));
+        && (isMissing() || teachesOrOversees(itsSession()));
       allow create: if takesRegister() && isSound(request.resource.data, {});
       allow update: if takesRegister()
         && isMe(resource.data.markedBy)

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { memoize } from 'es-toolkit';
+import { filterAsync, memoize } from 'es-toolkit';
 import { Firestore } from 'firebase-admin/firestore';
 import { deleteApp, initializeApp } from 'firebase/app';
 import {
@@ -24,6 +24,15 @@ export const outcomeOf = request =>
       }
       return 'refused';
     },
+  );
+
+/** Makes a request for each name, and gives the names that the rules let through. */
+export const allowedOf = async (names, request) =>
+  new Set(
+    await filterAsync(
+      names,
+      async name => (await outcomeOf(request(name))) === 'allowed',
+    ),
   );
 
 /** A project of its own on the Firestore emulator, in which no trigger fires. */
