@@ -1,0 +1,17 @@
+import { lessonDoc } from '../../../../src/domain/documents';
+import { derivedRow } from '../derivation';
+import { slotOf } from './slots';
+
+export const lessons = derivedRow('lessons', {
+  schema: lessonDoc,
+  gather: ({ groupId, sessionId }, sources) =>
+    Promise.all([
+      sources.need('groups', groupId),
+      sources.need('sessions', sessionId),
+    ]),
+  derive: (_lesson, [group, session]) => ({
+    branchId: group.branchId,
+    mentorId: group.mentorId,
+    slot: slotOf({ ...session, groupName: group.name }),
+  }),
+});
