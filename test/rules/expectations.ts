@@ -48,8 +48,10 @@ export const EXPECTATIONS = {
   paymentItems: queueOf('finance'),
   alerts: { ...readBy(SELF), update: SELF },
   balances: SERVER_ONLY,
+  'balances/malika/credits': SERVER_ONLY,
   pushTokens: SERVER_ONLY,
   operations: SERVER_ONLY,
+  serverNotes: SERVER_ONLY,
   anyOtherCollection: SERVER_ONLY,
 };
 

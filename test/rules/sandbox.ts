@@ -61,6 +61,7 @@ export const openSandbox = async () => {
 
   return {
     projectId,
+    server,
     enforce,
     phoneOf,
     /** Writes documents, by path, as the server does; null deletes one. */

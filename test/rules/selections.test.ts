@@ -17,7 +17,8 @@ import { LIMITS } from '../../src/domain/limits';
 import { ROLE_DEFAULTS, ROLES } from '../../src/domain/permissions';
 import { waitingIn } from '../../src/domain/queues';
 import { pinned } from '../../src/domain/selection';
-import { freshId, openSandbox, outcomeOf } from './sandbox';
+import { missingIndexes } from '../emulator/indexes';
+import { freshId, openSandbox, outcomeOf, RULES } from './sandbox';
 import { staff } from './school';
 
 const NOW = Date.now();
@@ -63,9 +64,19 @@ const SELECTIONS = [
   ['alertsOf', ROLES, lists.alertsOf],
 ];
 
+/** The emulator lets a query look up 20 documents and production 10, so 10 are spent first. */
+const TEN_LOOKUPS = range(10)
+  .map(id => `!exists(at('spent', '${id}'))`)
+  .join(' && ');
+const AS_IN_PRODUCTION = RULES.replace(
+  /(allow (?:read|list): if )([^;]+)/g,
+  `$1${TEN_LOOKUPS} && ($2)`,
+);
+
 let sandbox;
 beforeAll(async () => {
   sandbox = await openSandbox();
+  await sandbox.enforce(AS_IN_PRODUCTION);
 });
 afterAll(() => sandbox.close());
 
@@ -124,23 +135,32 @@ describe.each(SELECTIONS)('%s', (_name, roles, select) => {
     roles.flatMap(role =>
       [1, 2, LIMITS.branchesPerUser].map(count => [role, count]),
     ),
-  )('pages for a %s with %i branches', async (role, count) => {
-    const viewer = await hire(role, count);
-    const selection = select(viewer);
-    const rows = rowsOf(selection);
-    await sandbox.store(rows);
+  )(
+    'pages, within limits and on an index, for a %s with %i branches',
+    async (role, count) => {
+      const viewer = await hire(role, count);
+      const selection = select(viewer);
+      const rows = rowsOf(selection);
+      await sandbox.store(rows);
 
-    const first = await pageOf(viewer, selection);
-    const rest = await pageOf(viewer, selection, startAfter(first.docs[0]));
-    await sandbox.store(mapValues(rows, () => null));
-    expect(pathsOf(first).sort()).toEqual(Object.keys(rows).sort());
-    expect(pathsOf(rest)).toEqual(pathsOf(first).slice(1));
+      const first = await pageOf(viewer, selection);
+      const rest = await pageOf(viewer, selection, startAfter(first.docs[0]));
+      await sandbox.store(mapValues(rows, () => null));
+      expect(pathsOf(first).sort()).toEqual(Object.keys(rows).sort());
+      expect(pathsOf(rest)).toEqual(pathsOf(first).slice(1));
 
-    // Production's limits on a query; the last sort is by document id.
-    const filters = sumBy(selection.anyOf, clauses => clauses.length);
-    expect(selection.anyOf.length).toBeLessThanOrEqual(30);
-    expect(filters + selection.orderBy.length + 1).toBeLessThanOrEqual(100);
-  });
+      // Production's limits on a query; the last sort is by document id.
+      const filters = sumBy(selection.anyOf, clauses => clauses.length);
+      expect(selection.anyOf.length).toBeLessThanOrEqual(30);
+      expect(filters + selection.orderBy.length + 1).toBeLessThanOrEqual(100);
+      expect(
+        await missingIndexes(
+          process.env.FIRESTORE_EMULATOR_HOST,
+          sandbox.projectId,
+        ),
+      ).toEqual([]);
+    },
+  );
 
   test('is refused to every other role, and in the name of someone else', async () => {
     for (const role of ROLES) {

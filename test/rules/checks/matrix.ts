@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import {
-  collection,
   deleteDoc,
   doc,
   getDoc,
@@ -16,7 +15,7 @@ import { staff } from '../school';
 const listing = (db, path, scope) =>
   getDocs(
     query(
-      collection(db, path.split('/')[0]),
+      doc(db, path).parent,
       ...Object.entries(scope).map(([field, is]) => where(field, '==', is)),
     ),
   );

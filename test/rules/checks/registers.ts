@@ -19,6 +19,10 @@ const COVERING = ['attendance.mark', 'branch.oversee'];
 const LATER = new Date(TAKEN_AT.getTime() + 1);
 const EARLIER = new Date(TAKEN_AT.getTime() - 1);
 const CROWD = range(LIMITS.rosterSize).map(number => `student-${number}`);
+const CROWDED = {
+  studentIds: CROWD,
+  students: CROWD.map(id => ({ id, fullName: id, booked: false })),
+};
 const crowdMarked = mark => Object.fromEntries(CROWD.map(id => [id, mark]));
 
 /** A mentor saves their session's register. `earlier` is one that is already stored. */
@@ -97,12 +101,12 @@ export const registerChecks = checksOf('registers', {
     }),
     'a clock that is just under two minutes ahead': saveAhead(1.99 * MINUTE),
     'the largest roster': save({
-      roster: { studentIds: CROWD },
+      roster: CROWDED,
       register: { marks: crowdMarked('present') },
     }),
     'a correction': correct(),
     'a correction of the largest roster': correct({
-      roster: { studentIds: CROWD },
+      roster: CROWDED,
       earlier: { marks: crowdMarked('present') },
       register: { marks: crowdMarked('late') },
     }),
