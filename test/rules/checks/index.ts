@@ -1,8 +1,9 @@
 import { alertChecks } from './alerts';
+import { attendanceChecks } from './attendance';
 import { feedbackChecks } from './feedback';
 import { matrixChecks } from './matrix';
 import { readChecks } from './reads';
-import { attendanceChecks, registerChecks } from './registers';
+import { registerChecks } from './registers';
 
 export const CHECKS = [
   ...matrixChecks,

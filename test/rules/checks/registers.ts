@@ -1,4 +1,4 @@
-import { mapValues, omit, pick, range } from 'es-toolkit';
+import { mapValues, omit, range } from 'es-toolkit';
 import { LIMITS } from '../../../src/domain/limits';
 import { DAY, MINUTE } from '../../../src/domain/time';
 import {
@@ -6,17 +6,20 @@ import {
   fromNow,
   HERE,
   MARKED,
-  registerWithRecords,
-  send,
-  sessionWithRoster,
-  staff,
   STUDENTS,
   TAKEN_AT,
 } from '../school';
 import { checksOf } from './check';
+import {
+  eachFieldMissing,
+  LATER,
+  only,
+  recordOf,
+  registerOf,
+  save,
+} from './saves';
 
 const COVERING = ['attendance.mark', 'branch.oversee'];
-const LATER = new Date(TAKEN_AT.getTime() + 1);
 const EARLIER = new Date(TAKEN_AT.getTime() - 1);
 const CROWD = range(LIMITS.rosterSize).map(number => `student-${number}`);
 const CROWDED = {
@@ -24,33 +27,6 @@ const CROWDED = {
   students: CROWD.map(id => ({ id, fullName: id, booked: false })),
 };
 const crowdMarked = mark => Object.fromEntries(CROWD.map(id => [id, mark]));
-
-/** A mentor saves their session's register. `earlier` is one that is already stored. */
-const save =
-  ({
-    permissions = ['attendance.mark'],
-    branchIds = [HERE],
-    mentorId,
-    session,
-    roster,
-    earlier,
-    register = {},
-    meanwhile = () => ({}),
-    alter = batch => batch,
-  } = {}) =>
-  ({ me, id }) => {
-    const saved = fields =>
-      registerWithRecords(id, fields.markedBy ?? me, fields);
-    return {
-      stored: {
-        ...staff(me, permissions, branchIds),
-        ...sessionWithRoster(id, mentorId ?? me, { session, roster }),
-        ...(earlier && saved(earlier)),
-        ...meanwhile(id),
-      },
-      request: db => send(db, alter(saved(register), id)),
-    };
-  };
 
 const saveAhead = lead => ids =>
   save({ register: { markedAt: fromNow(lead) } })(ids);
@@ -65,28 +41,6 @@ const correct = ({ register, ...rest } = {}) =>
     },
     ...rest,
   });
-
-const registerOf = id => `registers/${id}`;
-const recordOf = id => `attendance/${id}_malika`;
-const only = pathOf => (batch, id) => pick(batch, [pathOf(id)]);
-const edited = (pathOf, edit) =>
-  save({
-    alter: (batch, id) => ({ ...batch, [pathOf(id)]: edit(batch[pathOf(id)]) }),
-  });
-const recordWith = fields =>
-  edited(recordOf, record => ({ ...record, ...fields }));
-const recordAlone = scene =>
-  save({ earlier: {}, alter: only(recordOf), ...scene });
-
-const eachFieldMissing = (what, pathOf) =>
-  Object.fromEntries(
-    Object.keys(registerWithRecords('any', 'anyone')[pathOf('any')]).map(
-      field => [
-        `${what} with no ${field}`,
-        edited(pathOf, data => omit(data, [field])),
-      ],
-    ),
-  );
 
 export const registerChecks = checksOf('registers', {
   allowed: {
@@ -193,52 +147,6 @@ export const registerChecks = checksOf('registers', {
       register: { markedBy: 'manager' },
       meanwhile: id => ({ [`attendance/${id}_aziz`]: { markedAt: LATER } }),
       alter: only(registerOf),
-    }),
-  },
-});
-
-export const attendanceChecks = checksOf('attendance', {
-  allowed: { 'a record that repeats the stored register': recordAlone() },
-  refused: {
-    "a mark that is not the register's": recordWith({ mark: 'present' }),
-    "a time that is not the register's": recordWith({ markedAt: LATER }),
-    "a colleague's name": recordWith({ markedBy: 'colleague' }),
-    'an unknown field': recordWith({ note: 'Ill' }),
-    'derived fields': recordWith({ derived: { branchId: HERE } }),
-    "another student than its id's": recordWith({
-      studentId: 'bobur',
-      mark: MARKED.bobur,
-    }),
-    "another session than its id's": save({
-      alter: (batch, id) => ({
-        ...batch,
-        [recordOf(`not-${id}`)]: batch[recordOf(id)],
-      }),
-    }),
-    ...eachFieldMissing('a record', recordOf),
-    'a student whom the register does not mark': recordAlone({
-      earlier: { marks: omit(MARKED, ['malika']) },
-    }),
-    'a record with no register': recordAlone({ earlier: null }),
-    'no attendance.mark': recordAlone({ permissions: ['session.read'] }),
-    'a branch that they left': recordAlone({ branchIds: [ELSEWHERE] }),
-    ...mapValues(
-      {
-        "their own record under a colleague's register": {},
-        "a colleague's record under that colleague's register": {
-          markedBy: 'colleague',
-        },
-      },
-      register =>
-        recordAlone({
-          earlier: { markedBy: 'colleague' },
-          meanwhile: id => ({ [recordOf(id)]: null }),
-          register,
-        }),
-    ),
-    "replacing a colleague's record that has no register": save({
-      earlier: { markedBy: 'colleague' },
-      meanwhile: id => ({ [registerOf(id)]: null }),
     }),
   },
 });
