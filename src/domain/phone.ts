@@ -1,5 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
+const E164_DIGITS = 15;
+
 const parse = (phone: string) => {
   const number = parsePhoneNumberFromString(phone, {
     defaultCountry: 'UZ',
@@ -16,7 +18,7 @@ export const formatPhone = (phone: string): string =>
 export const dialledForms = (phone: string): string[] => {
   const number = parse(phone);
   if (!number) {
-    return [phone.replace(/\D/g, '')];
+    return [phone.replace(/\D/g, '').slice(0, E164_DIGITS)];
   }
   const code = number.countryCallingCode;
   return ['', '8', '0', code, `00${code}`].map(

@@ -76,38 +76,39 @@ export const searchKeysOf = ({ fullName, phone }: Findable): string[] => {
   ]);
 };
 
+/** A key, and how many of the students who have it are worth reading. */
 export interface Lookup {
   key: string;
-  /** The key holds only part of the query, so some who have it will not match. */
-  rough: boolean;
+  limit: number;
 }
 
-/** At most three keys, of which at most one is rough. Whoever matches the query has one. */
+/** One more than is shown tells that there are more. */
+const page = (key: string): Lookup => ({
+  key,
+  limit: LIMITS.searchResults + 1,
+});
+/** For a key that holds only part of the query, so that some who have it will not match. */
+const widePage = (key: string): Lookup => ({ key, limit: 45 });
+
+/** Whoever matches the query has one of these keys. Exact matches have their own, so no crowd hides them. */
 export const lookupsFor = (query: string): Lookup[] => {
   const { words, digits } = parse(query);
   if (digits) {
-    return [
-      { key: exactKey([digits]), rough: false },
-      words.length > 0
-        ? { ...startLookup(words), rough: true }
-        : { key: dialKey(digits), rough: false },
-    ];
+    const read = words.length > 0 ? widePage : page;
+    return [read(exactKey([digits])), read(dialKey(digits))];
   }
-  return words.length === 0
-    ? []
-    : [
-        { key: exactKey(words), rough: false },
-        { key: familyKey(words), rough: false },
-        startLookup(words),
-      ];
-};
-
-const startLookup = (words: string[]): Lookup => {
+  if (words.length === 0) {
+    return [];
+  }
   const sounds = words.map(soundOf).sort((a, b) => b.length - a.length);
-  return {
-    key: startKey(sounds.slice(0, 2)),
-    rough: sounds.length > 2 || sounds.some(sound => sound !== clipped(sound)),
-  };
+  const begun = startKey(sounds.slice(0, 2));
+  const isWhole =
+    sounds.length <= 2 && sounds.every(sound => sound === clipped(sound));
+  return [
+    page(exactKey(words)),
+    page(familyKey(words)),
+    isWhole ? page(begun) : widePage(begun),
+  ];
 };
 
 /** Whether each typed word is among the forms of a different part of the name. */

@@ -40,6 +40,7 @@ const prepare = async (
   await mkdir(folder, { recursive: true });
   for (const file of [
     'firestore.rules',
+    'functions/.env',
     'functions/package.json',
     'functions/lib',
   ]) {

@@ -1,1 +1,10 @@
-export {};
+export { getBalance } from './balance';
+export { boardCounts } from './boardCounts';
+export { decideBooking } from './decisions/booking';
+export { decideModeration } from './decisions/moderation';
+export { decidePayment } from './decisions/payment';
+export { changeRoom } from './decisions/room';
+export { closeTicket, replyToTicket } from './decisions/ticket';
+export { getPermissionMap } from './permissionMap';
+export { registerPushToken, unregisterPushToken } from './pushTokens';
+export { searchStudents } from './searchStudents';

@@ -1,0 +1,36 @@
+import { onCall } from 'firebase-functions/https';
+import { defineInt } from 'firebase-functions/params';
+import { z } from 'zod';
+import {
+  CALLS,
+  type CallName,
+  type Gives,
+  type Takes,
+} from '../../../src/domain/calls';
+import { faultsOf } from '../derive/unusable';
+import { demandPermission, readCaller, type Caller } from './caller';
+import { refusal } from './refusal';
+
+/** The CLI asks for any parameter that no `.env` file names, so `functions/.env` names this one. */
+const warmInstances = defineInt('WARM_INSTANCES', { default: 0 });
+
+/** A function that answers only staff who hold its permission and send what it takes. */
+export const callable = <Name extends CallName>(
+  name: Name,
+  answer: (input: Takes[Name], caller: Caller) => Promise<Gives[Name]>,
+) =>
+  onCall<unknown>({ minInstances: warmInstances }, async ({ auth, data }) => {
+    const { permission, takes, gives } = CALLS[name];
+    if (!auth) {
+      throw refusal('signed-out', 'Sign in first');
+    }
+    const caller = await readCaller(auth.uid);
+    if (permission) {
+      demandPermission(caller, permission);
+    }
+    const input = takes.safeParse(data ?? {});
+    if (!input.success) {
+      throw refusal('bad-input', faultsOf(input.error));
+    }
+    return z.encode(gives, await answer(input.data, caller));
+  });

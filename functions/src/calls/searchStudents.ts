@@ -1,0 +1,43 @@
+import { uniqBy } from 'es-toolkit';
+import { getFirestore } from 'firebase-admin/firestore';
+import { studentDoc } from '../../../src/domain/documents';
+import { LIMITS } from '../../../src/domain/limits';
+import {
+  bestMatches,
+  lookupsFor,
+  type Lookup,
+} from '../../../src/domain/search';
+import { callable } from './callable';
+import { usableRows } from './stored';
+
+const holdersOf = async ({ key, limit }: Lookup, branchIds: string[]) => {
+  const { docs } = await getFirestore()
+    .collection('students')
+    .where('branchId', 'in', branchIds)
+    .where('derived.searchKeys', 'array-contains', key)
+    .select(...Object.keys(studentDoc.shape))
+    .limit(limit)
+    .get();
+  return { docs, cutShort: docs.length === limit };
+};
+
+export const searchStudents = callable(
+  'searchStudents',
+  async ({ query }, { branchIds }) => {
+    const lookups = branchIds.length > 0 ? lookupsFor(query) : [];
+    const pages = await Promise.all(
+      lookups.map(lookup => holdersOf(lookup, branchIds)),
+    );
+    const candidates = uniqBy(
+      pages.flatMap(page => page.docs),
+      doc => doc.id,
+    );
+    const matches = bestMatches(usableRows(candidates, studentDoc), query);
+    return {
+      students: matches.slice(0, LIMITS.searchResults),
+      more:
+        matches.length > LIMITS.searchResults ||
+        pages.some(page => page.cutShort),
+    };
+  },
+);
