@@ -42,6 +42,10 @@ module.exports = [
   // The project has no Flow, and Flow's plugin does not load under ESLint 9.
   ...reactNative.filter(config => !config.plugins?.['ft-flow']),
   {
+    ...reactNative.find(config => config.plugins?.['@typescript-eslint']),
+    files: ['**/*.mts'],
+  },
+  {
     files: ['**/*.{js,ts,tsx,mts}'],
     languageOptions: { ecmaVersion: 'latest' },
     plugins: { import: imports },

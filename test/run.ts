@@ -1,15 +1,57 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
+/** `npm test [-- path… [-t name]]`: starts only what the chosen tests need. */
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { sumBy } from 'es-toolkit';
+import { findChromium } from '../dev/prerequisites';
+import { defer, runScript } from '../dev/script';
+import { buildWeb } from '../dev/webBuild';
 import { startEmulators } from './emulator/emulators';
+import { runningEmulators } from './emulator/environment';
+import { chooseTests } from './runner/choice';
+import {
+  ONE_FAILURE,
+  runJest,
+  runPlaywright,
+  type Tally,
+} from './runner/suites';
 
-const main = async () => {
-  const emulators = await startEmulators();
-  const env = { ...process.env, ...emulators.env };
-  [process.exitCode] = await once(
-    spawn('jest', process.argv.slice(2), { env, stdio: 'inherit' }),
-    'exit',
+const runTests = async (count: (tally: Tally) => void) => {
+  const { jest, browser, name, needsEmulators } = chooseTests(
+    process.argv.slice(2),
   );
-  await emulators.stop();
+  if (browser.length) {
+    findChromium();
+  }
+  await mkdir('out', { recursive: true });
+  const scratch = await mkdtemp(path.resolve('out/run-'));
+  defer(() => rm(scratch, { recursive: true, force: true }));
+
+  await Promise.all([
+    needsEmulators && !runningEmulators() && startEmulators(),
+    browser.length && buildWeb(path.join(scratch, 'web')),
+  ]);
+
+  if (jest.length) {
+    const report = path.join(scratch, 'jest.json');
+    count(await runJest({ files: jest, name, report }));
+  }
+  if (browser.length) {
+    const report = path.join(scratch, 'playwright.json');
+    count(await runPlaywright({ files: browser, name, report }));
+  }
 };
 
-void main();
+runScript(async () => {
+  const tallies: Tally[] = [];
+  let finished = false;
+  defer(() => {
+    const all = finished ? tallies : [...tallies, ONE_FAILURE];
+    const passed = sumBy(all, tally => tally.passed);
+    const failed = sumBy(all, tally => tally.failed);
+    console.log(`${passed} passed, ${failed} failed`);
+    // A name that matches no test is a mistake too.
+    process.exitCode = failed || !passed ? 1 : 0;
+  });
+  await runTests(tally => tallies.push(tally));
+  finished = true;
+});

@@ -1,20 +1,17 @@
-import { execSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
 import { cp, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { once as onlyOnce } from 'es-toolkit';
 import getPort from 'get-port';
+import { LOOPBACK, PROJECT, type Ports } from '../../dev/addresses';
+import { requireEmulatorTools } from '../../dev/prerequisites';
+import { defer, run, stillRunning } from '../../dev/script';
+import { environmentFor } from './environment';
 import config from './firebase.json';
-
-export const PROJECT = 'demo-bugun';
-const HOST = '127.0.0.1';
-
-export interface Ports {
-  auth: number;
-  firestore: number;
-  functions: number;
-}
 
 interface Options {
   /** Free ports are taken if none are given. */
@@ -26,8 +23,8 @@ interface Options {
   flags?: string[];
 }
 
-const freePort = () => getPort({ host: HOST });
-const at = (port: number) => ({ host: HOST, port });
+const freePort = () => getPort({ host: LOOPBACK });
+const at = (port: number) => ({ host: LOOPBACK, port });
 
 /** Each run gets its own copy of the rules and functions, so several can run at once. */
 const prepare = async (
@@ -35,7 +32,6 @@ const prepare = async (
   ports: Ports,
   settings: Record<string, string>,
 ) => {
-  execSync('npm run build --workspace functions');
   await rm(folder, { recursive: true, force: true });
   await mkdir(folder, { recursive: true });
   for (const file of [
@@ -68,13 +64,20 @@ const prepare = async (
   );
 };
 
-/** Builds the functions and starts the emulators. Run it from the project's root. */
+/**
+ * Builds the functions, starts the emulators for as long as the script runs, and
+ * points this process and its children at them. Run it from the project's root.
+ */
 export const startEmulators = async (options: Options = {}) => {
   const {
     only = ['auth', 'firestore', 'functions'],
     settings = {},
     flags = [],
   } = options;
+  requireEmulatorTools();
+  if (!(await run('npm', ['run', 'build', '-s', '-w', 'functions']))) {
+    throw new Error('The functions did not build.');
+  }
   const ports = options.ports ?? {
     auth: await freePort(),
     firestore: await freePort(),
@@ -82,17 +85,17 @@ export const startEmulators = async (options: Options = {}) => {
   };
   const folder = path.resolve('out/emulators', String(ports.firestore));
   await prepare(folder, ports, settings);
-  const scratch = await mkdtemp(path.join(tmpdir(), 'bugun-'));
   const log = path.join(folder, 'emulators.log');
+  const scratch = await mkdtemp(path.join(tmpdir(), 'bugun-'));
+  defer(() => rm(scratch, { recursive: true, force: true }));
 
+  stillRunning();
   const cli = spawn(
     'firebase',
     [
       'emulators:start',
-      '--project',
-      PROJECT,
-      '--only',
-      only.join(),
+      `--project=${PROJECT}`,
+      `--only=${only.join()}`,
       '--non-interactive',
       ...flags,
     ],
@@ -101,38 +104,37 @@ export const startEmulators = async (options: Options = {}) => {
       env: {
         ...process.env,
         METADATA_SERVER_DETECTION: 'none',
+        // The CLI gives the functions ten seconds to load, too few on a busy machine.
+        FUNCTIONS_DISCOVERY_TIMEOUT: '120',
         TMPDIR: scratch,
       },
       stdio: ['ignore', 'pipe', 'inherit'],
+      // Out of reach of Ctrl-C: a second interrupt would cut its clean shutdown short.
+      detached: true,
     },
   );
   const ended = once(cli, 'exit');
+  const stop = onlyOnce(async () => {
+    cli.kill('SIGINT');
+    await ended;
+  });
+  defer(stop);
+
   cli.stdout.pipe(createWriteStream(log));
   await new Promise<void>((resolve, reject) => {
-    cli.stdout.on(
-      'data',
-      chunk => String(chunk).includes('All emulators ready') && resolve(),
-    );
-    void ended.then(() =>
-      reject(new Error(`The emulators did not start: see ${log}`)),
-    );
+    const fail = () =>
+      reject(new Error(`The emulators did not start: see ${log}`));
+    createInterface(cli.stdout).on('line', line => {
+      if (line.includes('Failed to load function definition')) {
+        fail();
+      } else if (line.includes('All emulators ready')) {
+        resolve();
+      }
+    });
+    ended.then(fail, fail);
   });
 
-  return {
-    ports,
-    log,
-    /** Points the Admin SDK, and the tests, at these emulators. */
-    env: {
-      GCLOUD_PROJECT: PROJECT,
-      METADATA_SERVER_DETECTION: 'none',
-      FIREBASE_AUTH_EMULATOR_HOST: `${HOST}:${ports.auth}`,
-      FIRESTORE_EMULATOR_HOST: `${HOST}:${ports.firestore}`,
-      FUNCTIONS_EMULATOR_HOST: `${HOST}:${ports.functions}`,
-    },
-    stop: async () => {
-      cli.kill('SIGINT');
-      await ended;
-      await rm(scratch, { recursive: true, force: true });
-    },
-  };
+  const env = environmentFor(ports);
+  Object.assign(process.env, env);
+  return { ports, env, log, ended, stop };
 };
