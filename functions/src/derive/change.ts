@@ -17,6 +17,3 @@ export const isSame = (found: unknown, wanted: unknown): boolean =>
 
 export const touches = ({ before, after }: Change, ...fields: string[]) =>
   fields.some(field => !isSame(before.get(field), after.get(field)));
-
-export const becomes = (change: Change, status: string) =>
-  touches(change, 'status') && change.after.get('status') === status;
