@@ -18,7 +18,9 @@ const send = async (kind: AlertKind, subject: Subject, occasion: string) => {
   const alertFor = (recipientId: string) =>
     getFirestore()
       .collection('alerts')
-      .doc(hash('sha1', JSON.stringify([kind, itemId, occasion, recipientId])));
+      .doc(
+        hash('sha256', JSON.stringify([kind, itemId, occasion, recipientId])),
+      );
 
   const candidates = mentorId ? [mentorId] : await candidatesFor(scope);
   const recipients = await entitledAmong(candidates, scope);

@@ -1,5 +1,6 @@
 import type { DerivedCollection } from './derivations';
 import {
+  everyWhose,
   lackingRoom,
   listing,
   namedBy,
@@ -58,7 +59,7 @@ export const DEPENDENTS: Record<WatchedCollection, Dependent[]> = {
   ],
   rosters: [
     [['studentIds'], 'sessions', sameId],
-    [['students'], 'feedback', whose('sessionId')],
+    [['students'], 'feedback', everyWhose('sessionId')],
     // Completes the bookings of a session that was waiting for its group.
     [['groupName'], 'bookings', whose('sessionId')],
   ],
@@ -78,7 +79,7 @@ export const DEPENDENTS: Record<WatchedCollection, Dependent[]> = {
     [
       ['status', 'reason', 'sessionId', 'derived.groupId'],
       'tickets',
-      whose('bookingId'),
+      everyWhose('bookingId'),
     ],
   ],
   permissionMaps: [],

@@ -44,6 +44,12 @@ const matching =
 /** Those whose `field` is the changed document's id. */
 export const whose = matching('==');
 
+/** The same, decided ones too: for links that lead to only a document or two. */
+export const everyWhose =
+  (field: string): Finder =>
+  (among, change) =>
+    whose(field)(among, change, 'all');
+
 /** Those whose `field` lists the changed document's id. */
 export const listing = matching('array-contains');
 

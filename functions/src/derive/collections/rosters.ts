@@ -111,7 +111,7 @@ export const rosters: Derivation = {
     ]);
     const group =
       liveGroup ??
-      (past && {
+      (past?.groupId === session.groupId && {
         name: past.groupName,
         studentIds: past.memberIds,
         updatedAt: now,
