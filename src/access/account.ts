@@ -1,0 +1,139 @@
+import { noop } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+import {
+  currentUserId,
+  dropIdentity,
+  proveIdentity,
+  watchIdentity,
+} from '../api/identity';
+import type { Access } from '../domain/calls';
+import type { FailureReason } from '../domain/failure';
+import type { PushChannel } from '../notifications/PushChannel';
+import { leavePush } from '../notifications/registration';
+import { countsQuery, loadCounts } from '../offline/queries';
+import {
+  COPIES,
+  findSignedInUser,
+  openShelf,
+  OWN_WORK,
+  sweep,
+  type DeviceStorage,
+  type Shelf,
+} from '../offline/shelf';
+import { say } from '../utils/toasts';
+import { createTurns } from '../utils/turns';
+import { openDesk, type Desk } from './desk';
+import { loadAccess, restoreAccess, storeAccess } from './permissionMap';
+
+interface AccountState {
+  /** False until the phone's storage has been read. */
+  started: boolean;
+  desk: Desk | null;
+  /** Why the last user was signed out, if they did not ask to be. */
+  endedBy: FailureReason | null;
+}
+
+/** Who is signed in on this phone. Signing in and out take turns, and never overlap. */
+export const createAccount = (storage: DeviceStorage, push?: PushChannel) => {
+  const state = createStore<AccountState>(() => ({
+    started: false,
+    desk: null,
+    endedBy: null,
+  }));
+  const inTurn = createTurns();
+
+  const open = async (shelf: Shelf, map: Access) => {
+    const desk: Desk = await openDesk(shelf, map, () =>
+      inTurn(() => turnOut(desk, 'not-staff')),
+    );
+    return desk;
+  };
+
+  const leave = async (desk: Desk, endedBy: FailureReason | null) => {
+    desk.outbox.stop();
+    if (push) {
+      await leavePush(push, endedBy === null);
+    }
+    await dropIdentity().catch(noop);
+    say(null);
+    state.setState({ desk: null, endedBy });
+    desk.client.clear();
+  };
+
+  /** A sign-out that the user did not choose keeps their unsent work for their return. */
+  const turnOut = async (desk: Desk, reason: FailureReason) => {
+    if (state.getState().desk === desk) {
+      await desk.shelf.close(COPIES).catch(desk.shelf.abandon);
+      await leave(desk, reason);
+    }
+  };
+
+  const followAuth = () =>
+    inTurn(async () => {
+      const { desk } = state.getState();
+      if (!desk) {
+        await dropIdentity().catch(noop);
+      } else if (desk.access.getState().userId !== currentUserId()) {
+        await turnOut(desk, 'signed-out');
+      }
+    });
+
+  const resume = async () => {
+    const userId = await findSignedInUser(storage);
+    const shelf = userId && openShelf(storage, userId);
+    return shelf ? open(shelf, await restoreAccess(shelf)) : null;
+  };
+
+  return {
+    state,
+    push,
+
+    /** Opens the stored user's desk with no word from the network, or from Auth. */
+    start: () =>
+      inTurn(async () => {
+        state.setState({
+          started: true,
+          desk: await resume().catch(() => null),
+        });
+        watchIdentity(followAuth, () => state.getState().desk?.recheckAccess());
+      }),
+
+    signIn: (email: string, password: string) =>
+      inTurn(async () => {
+        await proveIdentity(email, password);
+        try {
+          const counting = loadCounts(null);
+          counting.catch(noop);
+          const [map] = await Promise.all([
+            loadAccess(),
+            sweep(storage, COPIES),
+          ]);
+          const desk = await open(openShelf(storage, map.userId), map);
+          await storeAccess(desk.shelf, map);
+          desk.client
+            .query({
+              ...countsQuery(null),
+              queryFn: () => counting,
+              retry: false,
+            })
+            .catch(noop);
+          state.setState({ desk, endedBy: null });
+        } catch (error) {
+          await dropIdentity().catch(noop);
+          throw error;
+        }
+      }),
+
+    /** Removes all of the user's data from the phone. If it cannot, they stay signed in. */
+    signOut: () =>
+      inTurn(async () => {
+        const { desk } = state.getState();
+        if (desk) {
+          await desk.shelf.close([...COPIES, ...OWN_WORK]);
+          await leave(desk, null);
+        }
+      }),
+  };
+};
+
+export type Account = ReturnType<typeof createAccount>;

@@ -1,0 +1,135 @@
+import { keyBy, noop, omit, partition } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+import { DAY } from '../domain/time';
+import {
+  outboxEntry,
+  stateOf,
+  workKey,
+  type Delivery,
+  type OutboxEntry,
+  type Work,
+} from '../domain/work';
+import { createBackoff } from '../utils/backoff';
+import { serverNow } from '../utils/clock';
+import { createTurns } from '../utils/turns';
+import type { Shelf } from './shelf';
+
+/** A sent entry stays a while, to stand in for cached rows that were read before it landed. */
+const KEEP_SENT = 2 * DAY;
+
+const WAITING: Delivery = { state: 'waiting' };
+
+/**
+ * Registers and feedback on their way to the server. `deliver` resolves with the
+ * server's last word on an entry, and rejects if it is worth another try.
+ */
+export const openOutbox = async (
+  shelf: Shelf,
+  deliver: (entry: OutboxEntry) => Promise<Delivery>,
+) => {
+  const [expired, kept] = partition(
+    (await shelf.read('outbox')).flatMap(
+      ({ data }) => outboxEntry.safeParse(data).data ?? [],
+    ),
+    entry =>
+      stateOf(entry) === 'sent' && entry.savedAt < serverNow() - KEEP_SENT,
+  );
+  shelf.remove('outbox', expired.map(workKey)).catch(noop);
+
+  const entries = createStore<Record<string, OutboxEntry>>(() =>
+    keyBy(kept, workKey),
+  );
+  const inTurn = createTurns();
+  const inFlight = new Set<string>();
+  const backoff = createBackoff(() => flush());
+  let stopped = false;
+
+  const current = (key: string) => entries.getState()[key];
+
+  const store = async (entry: OutboxEntry) => {
+    await shelf.write('outbox', workKey(entry), entry);
+    entries.setState({ [workKey(entry)]: entry });
+  };
+
+  const isDue = (entry: OutboxEntry) => {
+    const register = current(workKey({ ...entry, kind: 'register' }));
+    const behindRegister =
+      entry.kind === 'feedback' &&
+      !entry.itemId &&
+      register?.delivery.state === 'waiting';
+    return (
+      entry.delivery.state === 'waiting' &&
+      !inFlight.has(workKey(entry)) &&
+      !behindRegister
+    );
+  };
+
+  const send = async (entry: OutboxEntry) => {
+    const key = workKey(entry);
+    inFlight.add(key);
+    try {
+      const delivery = await deliver(entry);
+      await inTurn(async () => {
+        // If it was saved again meanwhile, the newer one still has to go.
+        if (current(key) === entry) {
+          await store({ ...entry, delivery });
+        }
+      });
+    } catch {
+      return backoff.later();
+    } finally {
+      inFlight.delete(key);
+    }
+    backoff.reset();
+    await flush();
+  };
+
+  /** Sends all that waits, side by side, so that a stuck entry blocks no other. */
+  const flush = async (): Promise<void> => {
+    if (!stopped) {
+      await Promise.all(
+        Object.values(entries.getState()).filter(isDue).map(send),
+      );
+    }
+  };
+
+  return {
+    entries,
+    flush,
+
+    /** Resolves once the phone has stored the work, which is when the user is told. */
+    save: async (work: Work) => {
+      await inTurn(() => {
+        const savedAt = Math.max(
+          work.savedAt,
+          (current(workKey(work))?.savedAt ?? 0) + 1,
+        );
+        return store(
+          outboxEntry.parse({ ...work, savedAt, delivery: WAITING }),
+        );
+      });
+      void flush();
+    },
+
+    retry: async (key: string) => {
+      await inTurn(async () => {
+        const entry = current(key);
+        if (entry?.delivery.state === 'refused') {
+          await store({ ...entry, delivery: WAITING });
+        }
+      });
+      await flush();
+    },
+
+    discard: (key: string) =>
+      inTurn(async () => {
+        await shelf.remove('outbox', [key]);
+        entries.setState(all => omit(all, [key]), true);
+      }),
+
+    stop: () => {
+      stopped = true;
+      backoff.stop();
+    },
+  };
+};
