@@ -1,0 +1,18 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import { colors } from '../utils/theme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+/** Decoration: whatever holds it carries the name. */
+export const Icon = ({ name, size = 22, color = colors.second }: Props) => (
+  <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />
+);

@@ -1,0 +1,57 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { SECOND } from '../domain/time';
+import { colors, radius, space } from '../utils/theme';
+import { currentToast, say } from '../utils/toasts';
+import { Icon } from './Icon';
+import { Line, Stack } from './Stack';
+import { Txt } from './Txt';
+import { useAnnounce } from './useAnnounce';
+
+/** Shows the current toast just above the place where it stands. It never takes a tap. */
+export const Toasts = () => {
+  const toast = useStore(currentToast);
+  useAnnounce(toast && [toast.title, toast.detail].join(' ').trim());
+
+  useEffect(() => {
+    if (toast) {
+      const timer = setTimeout(() => say(null), (toast.done ? 3 : 6) * SECOND);
+      return () => clearTimeout(timer);
+    }
+  }, [toast]);
+
+  return (
+    <View role="status" style={styles.anchor}>
+      {toast && (
+        <Line style={styles.toast}>
+          <Icon
+            name={toast.done ? 'check-circle-outline' : 'information-outline'}
+            color={colors.onDark}
+          />
+          <Stack grow>
+            <Txt color={colors.onDark}>{toast.title}</Txt>
+            {!!toast.detail && (
+              <Txt kind="second" color={colors.secondOnDark}>
+                {toast.detail}
+              </Txt>
+            )}
+          </Stack>
+        </Line>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  anchor: { pointerEvents: 'none', zIndex: 1 },
+  toast: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    bottom: space.md,
+    padding: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.text,
+  },
+});

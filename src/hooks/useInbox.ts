@@ -1,0 +1,64 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { alertsOf } from '../domain/lists';
+import type { AlertKind } from '../domain/rows';
+import { SECOND } from '../domain/time';
+import { checkInbox, markAsRead } from '../notifications/inbox';
+import type { PushMessage } from '../notifications/PushChannel';
+import { rowsOf } from '../offline/knownRows';
+import { listQuery } from '../offline/queries';
+import { useAccess, useAccount, useDesk } from './useDesk';
+
+/** Leaves a weak signal time to bring the news within half a minute. */
+const CHECK_EVERY = 24 * SECOND;
+
+/** The unread alerts that the phone knows of. It asks the server nothing. */
+export const useUnread = () => {
+  const { data } = useInfiniteQuery({
+    ...listQuery(alertsOf(useAccess())),
+    enabled: false,
+  });
+  return useMemo(
+    () => (data ? rowsOf(data).filter(({ read }) => !read) : []),
+    [data],
+  );
+};
+
+/** Opening an item reads its alerts. */
+export const useSeen = (kind: AlertKind, itemId: string): void => {
+  const { client } = useDesk();
+  const unread = useUnread();
+  useEffect(
+    () =>
+      markAsRead(
+        client,
+        unread.filter(alert => alert.kind === kind && alert.itemId === itemId),
+      ),
+    [client, unread, kind, itemId],
+  );
+};
+
+/** Watches the inbox while the app is in front, and at each push. Gives the latest arrivals. */
+export const useArrivals = (onPushTapped: (message: PushMessage) => void) => {
+  const { client, access } = useDesk();
+  const { push } = useAccount();
+  const { data, refetch } = useQuery({
+    queryKey: ['inbox', 'check'],
+    queryFn: () => checkInbox(client, access.getState()),
+    refetchInterval: CHECK_EVERY,
+    staleTime: 0,
+    retry: false,
+  });
+
+  const onPush = useEffectEvent((message: PushMessage) => {
+    if (message.recipientId === access.getState().userId) {
+      void refetch();
+      if (message.opened) {
+        onPushTapped(message);
+      }
+    }
+  });
+  useEffect(() => push?.onMessage(message => onPush(message)), [push]);
+
+  return data;
+};
