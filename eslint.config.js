@@ -89,11 +89,13 @@ module.exports = [
         'error',
         {
           mode: 'jsx-only',
+          callees: { exclude: ['t', 'may', 'navigation.navigate'] },
           'jsx-attributes': {
             include: [
               '.*[lL]abel',
               '.*[tT]itle',
-              '.*[hH]int',
+              'hint',
+              'accessibilityHint',
               'placeholder',
               'message',
               'detail',

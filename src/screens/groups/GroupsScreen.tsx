@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { Pill } from '../../components/Pill';
+import { RowCard } from '../../components/Row';
+import { groupsOf } from '../../domain/lists';
+import { flaggedAbsences } from '../../domain/register';
+import type { Group } from '../../domain/rows';
+import { useBranchList } from '../../hooks/useList';
+import { Bell } from '../alerts/Bell';
+import { ListPage } from '../shared/ListPage';
+import { useGroupLine } from './useGroupLine';
+
+const GroupCard = ({ group }: { group: Group }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const flagged = group.derived.students.filter(({ recent }) =>
+    flaggedAbsences(recent),
+  ).length;
+  return (
+    <RowCard
+      leading={<Badge icon="account-group-outline" />}
+      title={group.name}
+      detail={useGroupLine(group)}
+      trailing={
+        flagged > 0 && (
+          <Pill
+            tone="bad"
+            icon="phone-outline"
+            label={t('groups.toCall', { n: flagged })}
+          />
+        )
+      }
+      onPress={() => navigation.navigate('Group', { id: group.id })}
+    />
+  );
+};
+
+export const GroupsScreen = () => {
+  const { t } = useTranslation();
+  return (
+    <ListPage
+      top
+      title={t('tabs.groups')}
+      action={<Bell />}
+      list={useBranchList(groupsOf)}
+      renderRow={group => <GroupCard group={group} />}
+      empty={{
+        icon: 'account-group-outline',
+        title: t('groups.empty'),
+        hint: t('groups.emptyHint'),
+      }}
+    />
+  );
+};

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ChipChoice } from '../../components/Chip';
+import { Line } from '../../components/Stack';
+import { Txt } from '../../components/Txt';
+import { MODERATION_KINDS } from '../../domain/documents';
+import { openModeration } from '../../domain/lists';
+import type { ModerationItem } from '../../domain/rows';
+import { pinned } from '../../domain/selection';
+import { useTotal } from '../../hooks/useCounts';
+import { useBranchList } from '../../hooks/useList';
+import { ListPage } from '../shared/ListPage';
+import { ReviewButtons, ReviewCard } from './ReviewCard';
+import { useReviewActions } from './useReviewActions';
+
+/** A longer text is cut short in the list, and so is decided only on its own screen. */
+const SHOWN_WHOLE = 280;
+
+export const ModerationScreen = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [kind, setKind] = useState<ModerationItem['kind'] | null>(null);
+  const list = useBranchList(openModeration, all =>
+    kind ? pinned(all, 'kind', kind) : all,
+  );
+  const total = useTotal('moderation', list);
+  const actions = useReviewActions();
+
+  const content = (item: ModerationItem) =>
+    item.preview.length > SHOWN_WHOLE ? (
+      <>
+        <Txt numberOfLines={3}>{item.preview}</Txt>
+        <Button
+          look="soft"
+          label={t('moderation.readAll')}
+          onPress={() => navigation.navigate('Review', { id: item.id })}
+        />
+      </>
+    ) : (
+      <>
+        <Txt>{item.preview}</Txt>
+        {actions.allowed && (
+          <Line wrap>
+            <ReviewButtons item={item} actions={actions} />
+          </Line>
+        )}
+      </>
+    );
+
+  return (
+    <ListPage
+      title={t('queue.moderation')}
+      // The server counts the queue, not each kind.
+      subtitle={
+        total > 0 && !(kind && list.more)
+          ? t('moderation.waiting', { n: total })
+          : undefined
+      }
+      list={list}
+      chips={
+        <ChipChoice
+          label={t('common.show')}
+          options={[null, ...MODERATION_KINDS]}
+          labelOf={option => t(`moderation.kinds.${option ?? 'all'}`)}
+          value={kind}
+          onChange={setKind}
+        />
+      }
+      renderRow={item => <ReviewCard item={item}>{content(item)}</ReviewCard>}
+      empty={{
+        icon: 'shield-check-outline',
+        tone: 'good',
+        title: t('moderation.empty'),
+        hint: t('moderation.emptyHint'),
+      }}
+    >
+      {actions.sheet}
+    </ListPage>
+  );
+};

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Pill } from '../../components/Pill';
+import { Line } from '../../components/Stack';
+import { Txt } from '../../components/Txt';
+import type { ModerationItem } from '../../domain/rows';
+import { useBranchNames } from '../../hooks/useDesk';
+import { useFormats } from '../../hooks/useFormats';
+import { dotted } from '../../utils/names';
+import type { useReviewActions } from './useReviewActions';
+
+const LOOKS = {
+  question_report: { tone: 'warn', icon: 'flag-outline' },
+  submission: { tone: 'info', icon: 'file-document-outline' },
+} as const;
+
+export const ReviewCard = ({
+  item: { kind, derived },
+  children,
+}: {
+  item: ModerationItem;
+  children: ReactNode;
+}) => {
+  const { t } = useTranslation();
+  const span = useFormats().since(derived.waitingSince);
+  return (
+    <Card lead={LOOKS[kind].tone}>
+      <Line spread wrap gap="xs">
+        <Pill {...LOOKS[kind]} label={t(`moderation.kind.${kind}`)} />
+        <Txt kind="second">
+          {dotted(
+            useBranchNames().onRow(derived.branchId),
+            t('moderation.ago', { span }),
+          )}
+        </Txt>
+      </Line>
+      {children}
+    </Card>
+  );
+};
+
+export const ReviewButtons = ({
+  item,
+  actions,
+}: {
+  item: ModerationItem;
+  actions: ReturnType<typeof useReviewActions>;
+}) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Button
+        inRow
+        look="softDanger"
+        label={t('common.reject')}
+        onPress={() => actions.askToReject(item)}
+      />
+      <Button
+        inRow
+        label={t('moderation.approve')}
+        busy={actions.pending.get(item.id)?.decision === 'approved'}
+        onPress={() => actions.approve(item)}
+      />
+    </>
+  );
+};

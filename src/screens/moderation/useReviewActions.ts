@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import type { ModerationItem } from '../../domain/rows';
+import { useDecision } from '../../hooks/useDecision';
+import { useRejection } from '../shared/useRejection';
+
+export const useReviewActions = (onSettled?: () => void) => {
+  const { t } = useTranslation();
+  const { allowed, decide, pending } = useDecision(
+    'decideModeration',
+    onSettled,
+  );
+  const rejection = useRejection<ModerationItem>({
+    allowed,
+    optional: true,
+    title: t('moderation.whyReject'),
+    suggestions: t('moderation.reasons', { returnObjects: true }),
+    reject: (item, reason) =>
+      decide(item, { decision: 'rejected', reason }, t('status.rejected')),
+  });
+  const approve = (item: ModerationItem) =>
+    decide(item, { decision: 'approved' }, t('status.approved'));
+  return { ...rejection, allowed, pending, approve };
+};

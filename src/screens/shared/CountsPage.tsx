@@ -1,0 +1,79 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Heading } from '../../components/Heading';
+import { Notice } from '../../components/Notice';
+import { Page, type PageProps } from '../../components/Page';
+import { RoundButton } from '../../components/RoundButton';
+import { Scroll } from '../../components/Scroll';
+import { Line } from '../../components/Stack';
+import { SECOND } from '../../domain/time';
+import { useDesk } from '../../hooks/useDesk';
+import { COUNTS_KEY } from '../../offline/queries';
+import type { LoadState } from '../../utils/loadState';
+import { Bell } from '../alerts/Bell';
+import { BranchFilter } from './BranchFilter';
+import { StyleSheet } from 'react-native';
+import { space } from '../../utils/theme';
+
+const RECOUNT_AFTER = 30 * SECOND;
+
+/** The heading over the counts, with the twin of pulling down. */
+export const CountsHeading = ({ load }: { load: LoadState }) => {
+  const { t } = useTranslation();
+  return (
+    <Line spread style={styles.heading}>
+      <Heading title={t('board.waiting')} />
+      <RoundButton
+        look="bare"
+        icon="refresh"
+        label={t('common.refresh')}
+        busy={load.freshness === 'refreshing'}
+        onPress={load.refresh}
+      />
+    </Line>
+  );
+};
+
+/** The frame of the Board and the Queues tab. Its strip shows only when the counts are in doubt. */
+export const CountsPage = ({
+  load,
+  children,
+  ...page
+}: PageProps & { load: LoadState }) => {
+  const { t } = useTranslation();
+  const { client } = useDesk();
+  const inDoubt =
+    load.stale || load.freshness === 'offline' || load.freshness === 'failed';
+
+  useFocusEffect(
+    useCallback(() => {
+      void client.invalidateQueries(
+        {
+          queryKey: COUNTS_KEY,
+          predicate: query => query.isStaleByTime(RECOUNT_AFTER),
+        },
+        { cancelRefetch: false },
+      );
+    }, [client]),
+  );
+
+  return (
+    <Page top {...page} action={<Bell />} load={inDoubt ? load : undefined}>
+      <Scroll load={load}>
+        <BranchFilter />
+        {load.savedAt === null && load.failure && (
+          <Notice
+            tone="warn"
+            icon="cloud-off-outline"
+            text={t(`failure.${load.failure.reason}`)}
+            onPress={load.refresh}
+          />
+        )}
+        {children}
+      </Scroll>
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({ heading: { marginVertical: -space.xs } });
