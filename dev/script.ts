@@ -1,6 +1,9 @@
 /** A command-line script that stops all it started, however it ends. */
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { once as onlyOnce } from 'es-toolkit';
 
 const cleanups: (() => unknown)[] = [];
@@ -39,6 +42,13 @@ const watchForTheEnd = onlyOnce(() => {
 export const defer = (cleanup: () => unknown) => {
   watchForTheEnd();
   cleanups.push(cleanup);
+};
+
+/** An empty folder that is removed when the script ends. */
+export const scratchFolder = async () => {
+  const folder = await mkdtemp(path.join(tmpdir(), 'bugun-'));
+  defer(() => rm(folder, { recursive: true, force: true }));
+  return folder;
 };
 
 /** Runs a program on this terminal and tells whether it succeeded. */

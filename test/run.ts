@@ -1,14 +1,14 @@
 /** `npm test [-- path… [-t name]]`: starts only what the chosen tests need. */
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { sumBy } from 'es-toolkit';
 import { findChromium } from '../dev/prerequisites';
-import { defer, runScript } from '../dev/script';
+import { defer, runScript, scratchFolder } from '../dev/script';
 import { buildWeb } from '../dev/webBuild';
 import { startEmulators } from './emulator/emulators';
 import { runningEmulators } from './emulator/environment';
 import { chooseTests } from './runner/choice';
 import {
+  checkIndexes,
   ONE_FAILURE,
   runJest,
   runPlaywright,
@@ -16,15 +16,13 @@ import {
 } from './runner/suites';
 
 const runTests = async (count: (tally: Tally) => void) => {
-  const { jest, browser, name, needsEmulators } = chooseTests(
+  const { jest, browser, name, needsEmulators, everything } = chooseTests(
     process.argv.slice(2),
   );
   if (browser.length) {
     findChromium();
   }
-  await mkdir('out', { recursive: true });
-  const scratch = await mkdtemp(path.resolve('out/run-'));
-  defer(() => rm(scratch, { recursive: true, force: true }));
+  const scratch = await scratchFolder();
 
   await Promise.all([
     needsEmulators && !runningEmulators() && startEmulators(),
@@ -39,6 +37,9 @@ const runTests = async (count: (tally: Tally) => void) => {
     const report = path.join(scratch, 'playwright.json');
     count(await runPlaywright({ files: browser, name, report }));
   }
+  if (everything) {
+ count(await checkIndexes());
+}
 };
 
 runScript(async () => {

@@ -1,19 +1,18 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
-import { cp, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { once as onlyOnce } from 'es-toolkit';
 import getPort from 'get-port';
 import { LOOPBACK, PROJECT, type Ports } from '../../dev/addresses';
 import { requireEmulatorTools } from '../../dev/prerequisites';
-import { defer, run, stillRunning } from '../../dev/script';
+import { defer, run, scratchFolder, stillRunning } from '../../dev/script';
 import { environmentFor } from './environment';
 import config from './firebase.json';
 
-interface Options {
+export interface EmulatorOptions {
   /** Free ports are taken if none are given. */
   ports?: Ports;
   only?: (keyof Ports)[];
@@ -68,7 +67,7 @@ const prepare = async (
  * Builds the functions, starts the emulators for as long as the script runs, and
  * points this process and its children at them. Run it from the project's root.
  */
-export const startEmulators = async (options: Options = {}) => {
+export const startEmulators = async (options: EmulatorOptions = {}) => {
   const {
     only = ['auth', 'firestore', 'functions'],
     settings = {},
@@ -86,8 +85,7 @@ export const startEmulators = async (options: Options = {}) => {
   const folder = path.resolve('out/emulators', String(ports.firestore));
   await prepare(folder, ports, settings);
   const log = path.join(folder, 'emulators.log');
-  const scratch = await mkdtemp(path.join(tmpdir(), 'bugun-'));
-  defer(() => rm(scratch, { recursive: true, force: true }));
+  const scratch = await scratchFolder();
 
   stillRunning();
   const cli = spawn(

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { run } from '../../dev/script';
+import { missingIndexes } from '../emulator/indexes';
 
 export interface Tally {
   passed: number;
@@ -70,4 +71,13 @@ export const runPlaywright = async ({ files, name, report }: Job) => {
     ...files,
   ]);
   return tallyOf(succeeded, report, playwrightReport);
+};
+
+/** Run last, when the emulator has seen every query that the tests make. */
+export const checkIndexes = async (): Promise<Tally> => {
+  const missing = await missingIndexes(String(process.env.FIRESTORE_EMULATOR_HOST));
+  for (const index of missing) {
+    console.error(`firestore.indexes.json lacks ${index}`);
+  }
+  return missing.length ? ONE_FAILURE : { passed: 1, failed: 0 };
 };
