@@ -16,3 +16,5 @@ export const DEV_PORTS: Ports = {
   firestore: config.emulators.firestore.port,
   functions: config.emulators.functions.port,
 };
+
+export const WEB_PORTS = { workbench: 5173, phones: [5174, 5175] };

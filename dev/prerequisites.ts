@@ -1,3 +1,4 @@
+import getPort from 'get-port';
 import which from 'which';
 
 const onPath = (name: string) => which.sync(name, { nothrow: true });
@@ -27,4 +28,15 @@ export const findChromium = () => {
     );
   }
   return found;
+};
+
+export const requireFreePorts = async (ports: number[]) => {
+  for (const port of ports) {
+    // With no host named, this tries every address, so that `localhost` cannot lead to another program.
+    if ((await getPort({ port })) !== port) {
+      throw new Error(
+        `Port ${port} is busy: stop the program that is using it, perhaps another \`npm run dev\`.`,
+      );
+    }
+  }
 };

@@ -21,17 +21,22 @@ const lenient = {
   shimMissingExports: true,
 } as const;
 
+const pages = [here('index.html'), here('app/index.html')];
+
 export default defineConfig(({ mode }) => ({
   root: here('.'),
   appType: 'mpa',
   logLevel: 'warn',
+  clearScreen: false,
   plugins: [worklets],
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions,
   },
   define: { __DEV__: String(mode !== 'production'), global: 'globalThis' },
+  server: { warmup: { clientFiles: pages } },
   optimizeDeps: {
+    entries: pages,
     rolldownOptions: {
       ...lenient,
       resolve: { extensions },
@@ -45,7 +50,7 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: 5000,
     rolldownOptions: {
       ...lenient,
-      input: [here('app/index.html')],
+      input: pages,
       checks: { bundlerTimings: false, moduleLevelDirective: false },
       onLog: (level, log, print) =>
         log.code === 'SHIMMED_EXPORT' && log.message.includes('node_modules')

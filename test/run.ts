@@ -38,8 +38,8 @@ const runTests = async (count: (tally: Tally) => void) => {
     count(await runPlaywright({ files: browser, name, report }));
   }
   if (everything) {
- count(await checkIndexes());
-}
+    count(await checkIndexes());
+  }
 };
 
 runScript(async () => {

@@ -17,18 +17,28 @@ export interface Login {
 export type Command =
   | { type: 'airplane'; on: boolean }
   | { type: 'pushPermission'; permission: PushPermission }
-  | { type: 'push'; message: PushMessage }
-  | { type: 'signIn'; login: Login };
+  | { type: 'push'; message: PushMessage };
 
-export const appAddress = (origin: string, { airplane, push }: Switches) =>
-  `${origin}/app/?push=${push}${airplane ? '&airplane' : ''}`;
+/** With a login, the app opens signed out and its form is filled in. */
+export const appAddress = (
+  origin: string,
+  { airplane, push }: Switches,
+  login?: Login,
+) =>
+  `${origin}/app/?${new URLSearchParams({
+    push,
+    ...(airplane && { airplane: 'on' }),
+    ...(login && { email: login.email, password: login.password }),
+  })}`;
 
-export const switchesIn = (address: string): Switches => {
-  const query = new URL(address).searchParams;
-  const push = query.get('push');
+export const readAddress = (address: string): Switches & { login?: Login } => {
+  const { airplane, push, email, password } = Object.fromEntries(
+    new URL(address).searchParams,
+  );
   return {
-    airplane: query.has('airplane'),
+    airplane: airplane === 'on',
     push: push === 'denied' || push === 'none' ? push : 'granted',
+    login: email && password ? { email, password } : undefined,
   };
 };
 

@@ -4,10 +4,11 @@ import { browserSecrets } from '../standIns/browserSecrets';
 import { emulatorSettings } from '../standIns/emulatorSettings';
 import { createLocalPush } from '../standIns/localPush';
 import { setAirplane } from './airplane';
-import { pushTokenOf, switchesIn, type Command } from './controls';
+import { appAddress, pushTokenOf, readAddress, type Command } from './controls';
+import { signIn } from './signIn';
 
 const { href, hostname, origin } = window.location;
-const switches = switchesIn(href);
+const { login, ...switches } = readAddress(href);
 const token = pushTokenOf(origin);
 const push = createLocalPush(token);
 
@@ -43,6 +44,12 @@ if (switches.push !== 'none') {
   push.setPermission(switches.push);
   new EventSource(`/pushes/${token}`).onmessage = ({ data }) =>
     push.emit(JSON.parse(data));
+}
+
+if (login) {
+  window.history.replaceState(null, '', appAddress(origin, switches));
+  await browserSecrets.erase();
+  void signIn(login);
 }
 
 // A phone has its icons from the start, whatever the signal.

@@ -1,7 +1,4 @@
-@font-face {
-  font-family: MaterialDesignIcons;
-  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
-}
+@import './iconFont.css';
 
 html,
 body,

@@ -17,7 +17,9 @@ const anyMark = (random: Random): Mark =>
 
 /** What a mentor has left undone: the latest feedback, an overdue one, and the register before that. */
 const looseEnds = (latestFirst: Session[], now: number) => {
-  const [overdue, untaken] = latestFirst.filter(session => dueAt(session) < now);
+  const [overdue, untaken] = latestFirst.filter(
+    session => dueAt(session) < now,
+  );
   return { owed: [latestFirst[0], overdue], untaken };
 };
 
@@ -29,16 +31,25 @@ export const generateHistory = (
   random: Random,
 ) => {
   const groupsById = keyBy(groups, ({ id }) => id);
-  const rosterOf = ({ groupId }: Session) => groupsById[groupId]?.studentIds ?? [];
+  const rosterOf = ({ groupId }: Session) =>
+    groupsById[groupId]?.studentIds ?? [];
 
-  const past = orderBy(sessions.filter(({ status }) => status === 'done'), ['startsAt'], ['desc']);
-  const undone = Object.values(groupBy(past, ({ mentorId }) => mentorId)).map(own => looseEnds(own, now));
+  const past = orderBy(
+    sessions.filter(({ status }) => status === 'done'),
+    ['startsAt'],
+    ['desc'],
+  );
+  const undone = Object.values(groupBy(past, ({ mentorId }) => mentorId)).map(
+    own => looseEnds(own, now),
+  );
   const owed = new Set(undone.flatMap(ends => ends.owed));
   const untaken = new Set(undone.map(ends => ends.untaken));
   const taken = past.filter(session => !untaken.has(session));
 
   const truant = CLASSMATES.bekzod.id;
-  const missed = taken.filter(session => rosterOf(session).includes(truant)).slice(0, ABSENCES_IN_A_ROW);
+  const missed = taken
+    .filter(session => rosterOf(session).includes(truant))
+    .slice(0, ABSENCES_IN_A_ROW);
   const markOf = (studentId: string, session: Session): Mark => {
     if (studentId === truant) {
       return missed.includes(session) ? 'absent' : 'present';
@@ -49,10 +60,17 @@ export const generateHistory = (
   const records = taken.map(session => {
     const { id, groupId, branchId, mentorId, startsAt } = session;
     const marks = Object.fromEntries(
-      rosterOf(session).map(studentId => [studentId, markOf(studentId, session)]),
+      rosterOf(session).map(studentId => [
+        studentId,
+        markOf(studentId, session),
+      ]),
     );
     const register: Doc<'registers'> = {
-      id, groupId, branchId, startsAt, marks,
+      id,
+      groupId,
+      branchId,
+      startsAt,
+      marks,
       markedBy: mentorId,
       markedAt: startsAt + random.between(5, 20) * MINUTE,
     };
@@ -76,10 +94,16 @@ export const generateHistory = (
   return {
     registers,
     feedback: records.map(({ item }) => item),
-    attendance: registers.flatMap(({ id: sessionId, marks, markedBy, markedAt }) =>
-      Object.entries(marks).map(([studentId, mark]) => ({
-        id: `${sessionId}_${studentId}`, sessionId, studentId, mark, markedBy, markedAt,
-      })),
+    attendance: registers.flatMap(
+      ({ id: sessionId, marks, markedBy, markedAt }) =>
+        Object.entries(marks).map(([studentId, mark]) => ({
+          id: `${sessionId}_${studentId}`,
+          sessionId,
+          studentId,
+          mark,
+          markedBy,
+          markedAt,
+        })),
     ),
   };
 };

@@ -12,7 +12,12 @@ export const LOGINS = {
   secondMentor: login('Timur Ahmedov', 'mentor', 'chilonzor'),
   manager: login('Nodira Usmonova', 'branch_manager', 'chilonzor'),
   secondManager: login('Sanjar Mirzayev', 'branch_manager', 'chilonzor'),
-  areaManager: login('Irina Sokolova', 'branch_manager', 'chilonzor', 'yunusobod'),
+  areaManager: login(
+    'Irina Sokolova',
+    'branch_manager',
+    'chilonzor',
+    'yunusobod',
+  ),
   newBranchManager: login('Rustam Valiyev', 'branch_manager', 'sergeli'),
   moderator: login('Anvar Sodiqov', 'moderator', 'chilonzor', 'yunusobod'),
   support: login('Zarina Olimova', 'support', 'chilonzor', 'yunusobod'),

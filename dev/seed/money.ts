@@ -9,13 +9,21 @@ const inTiyin = (soum: number) => soum * 100;
 export const FEES = [450_000, 850_000, 1_200_000, 2_400_000].map(inTiyin);
 
 /** Otabek owes the school, and Nilufar has no balance on record. */
-export const generateBalances = (students: Doc<'students'>[], now: number, random: Random) =>
+export const generateBalances = (
+  students: Doc<'students'>[],
+  now: number,
+  random: Random,
+) =>
   students
     .filter(({ id }) => id !== VISITORS.nilufar.id)
     .map(({ id }): Doc<'balances'> => ({
       id,
       studentId: id,
-      amountMinor: inTiyin(id === CLASSMATES.otabek.id ? -450_000 : random.between(-4, 30) * 50_000),
+      amountMinor: inTiyin(
+        id === CLASSMATES.otabek.id
+          ? -450_000
+          : random.between(-4, 30) * 50_000,
+      ),
       currency: 'UZS',
       readAt: now,
     }));
@@ -39,6 +47,10 @@ export const samplePayments = (now: number): Doc<'paymentItems'>[] => {
       status: 'flagged',
       reason: 'The receipt shows a different amount',
     },
-    { ...payment(CLASSMATES.kamola, 850_000, 30 * HOUR), ...decided, status: 'confirmed' },
+    {
+      ...payment(CLASSMATES.kamola, 850_000, 30 * HOUR),
+      ...decided,
+      status: 'confirmed',
+    },
   ];
 };

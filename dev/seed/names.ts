@@ -6,9 +6,11 @@ const UZBEK = {
   boys: words(`Abdulla Akmal Alisher Behruz Bobur Davron Diyor Doniyor Elyor Firdavs Humoyun Ibrohim
     Islom Jahongir Javohir Laziz Mirjalol Murod Nodir Oʻtkir Qodir Ravshan Samandar Sherzod Shohruh
     Temur Ulugʻbek Umid Yoqub Zafar`),
-  girls: words(`Aziza Barno Charos Dildora Durdona Farangiz Feruza Goʻzal Hilola Iroda Lola Mohinur
+  girls:
+    words(`Aziza Barno Charos Dildora Durdona Farangiz Feruza Goʻzal Hilola Iroda Lola Mohinur
     Munisa Nargiza Nigora Ozoda Rayhona Sabina Shahnoza Shahzoda Sitora Umida Xadicha Yulduz Zilola`),
-  surnames: words(`Abdullayev Asqarov Azimov Boboyev Davletov Eshonqulov Fayziyev Gʻaniyev Hasanov
+  surnames:
+    words(`Abdullayev Asqarov Azimov Boboyev Davletov Eshonqulov Fayziyev Gʻaniyev Hasanov
     Ismoilov Joʻrayev Komilov Latipov Mahmudov Mamatov Normatov Nurmatov Ortiqov Oʻrinov Poʻlatov
     Qosimov Rasulov Roʻziyev Sobirov Sultonov Toshmatov Tursunov Umarov Xudoyberdiyev Yoʻldoshev Zokirov`),
 };
@@ -30,7 +32,9 @@ const RUSSIAN = [
 const OPERATORS = [90, 91, 93, 94, 97, 99];
 
 export const anyName = (random: Random) => {
-  const { boys, girls, surnames } = random.percent(88) ? UZBEK : random.pick(RUSSIAN);
+  const { boys, girls, surnames } = random.percent(88)
+    ? UZBEK
+    : random.pick(RUSSIAN);
   return random.percent(50)
     ? `${random.pick(boys)} ${random.pick(surnames)}`
     : `${random.pick(girls)} ${random.pick(surnames)}a`;

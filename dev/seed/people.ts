@@ -16,7 +16,14 @@ const BRANCHES = {
   sergeli: 'Sergeli',
 };
 /** Mentors go to these in turn. A small school has no Mirobod, and Sergeli is always empty. */
-const POSTINGS = ['chilonzor', 'chilonzor', 'yunusobod', 'mirobod', 'yunusobod', 'mirobod'];
+const POSTINGS = [
+  'chilonzor',
+  'chilonzor',
+  'yunusobod',
+  'mirobod',
+  'yunusobod',
+  'mirobod',
+];
 const FIRST_ROOMS = ['204', '101'];
 const SPARE_ROOMS = ['102', '205'];
 
@@ -33,7 +40,9 @@ export interface Class {
 const teacherAt = (index: number, random: Random) => {
   const branchId = cycle(POSTINGS, index);
   const id = `mentor-${index + 1}`;
-  const mentor: Doc<'staffUsers'> = [LOGINS.mentor, LOGINS.secondMentor][index] ?? {
+  const mentor: Doc<'staffUsers'> = [LOGINS.mentor, LOGINS.secondMentor][
+    index
+  ] ?? {
     id,
     displayName: anyName(random),
     email: `${id}@school.example`,
@@ -53,15 +62,27 @@ const placesFor = (total: number, runningClass: number) => {
       `A school of ${total} with a running class of ${runningClass} is too small to seed.`,
     );
   }
-  return [first, ...range(groups).map(index => Math.floor((rest + index) / groups))];
+  return [
+    first,
+    ...range(groups).map(index => Math.floor((rest + index) / groups)),
+  ];
 };
 
-export const generatePeople = (total: number, runningClass: number, random: Random) => {
+export const generatePeople = (
+  total: number,
+  runningClass: number,
+  random: Random,
+) => {
   const places = placesFor(total, runningClass);
-  const teachers = range(Math.ceil(places.length / GROUPS_PER_MENTOR)).map(index => teacherAt(index, random));
+  const teachers = range(Math.ceil(places.length / GROUPS_PER_MENTOR)).map(
+    index => teacherAt(index, random),
+  );
 
   const classes = places.map((count, index): Class => {
-    const { mentor, branchId, room } = cycle(teachers, Math.floor(index / GROUPS_PER_MENTOR));
+    const { mentor, branchId, room } = cycle(
+      teachers,
+      Math.floor(index / GROUPS_PER_MENTOR),
+    );
     const { name, topics } = cycle(COURSES, index);
     const round = Math.floor(index / COURSES.length);
     const students = [
@@ -92,7 +113,11 @@ export const generatePeople = (total: number, runningClass: number, random: Rand
     .filter(([id]) => staffed.includes(id))
     .map(([id, name]) => {
       const here = teachers.filter(({ branchId }) => branchId === id);
-      return { id, name, rooms: [...here.map(({ room }) => room), ...SPARE_ROOMS].sort() };
+      return {
+        id,
+        name,
+        rooms: [...here.map(({ room }) => room), ...SPARE_ROOMS].sort(),
+      };
     });
 
   return {
@@ -100,6 +125,9 @@ export const generatePeople = (total: number, runningClass: number, random: Rand
     branches,
     staffUsers,
     groups: classes.map(({ group }) => group),
-    students: [...Object.values(VISITORS), ...classes.flatMap(({ students }) => students)],
+    students: [
+      ...Object.values(VISITORS),
+      ...classes.flatMap(({ students }) => students),
+    ],
   };
 };

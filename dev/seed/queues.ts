@@ -14,18 +14,30 @@ type Item = Doc<'moderationItems'>;
 const bookingIdOf = ({ id }: Student) => `booking-${id}`;
 
 /** A branch's sessions that have not begun, soonest first. */
-export const upcomingAt = (branchId: string, sessions: Doc<'sessions'>[]) =>
+export const upcomingAt = (
+  branchId: string,
+  sessions: Doc<'sessions'>[],
+  now: number,
+) =>
   sortBy(
-    sessions.filter(session => session.branchId === branchId && session.status === 'scheduled'),
+    sessions.filter(
+      session =>
+        session.branchId === branchId &&
+        session.status === 'scheduled' &&
+        session.startsAt > now,
+    ),
     ['startsAt'],
   );
 
 /** Three are pending at Chilonzor, and one at Yunusobod. */
-export const sampleBookings = (sessions: Doc<'sessions'>[], now: number): Doc<'bookings'>[] => {
+export const sampleBookings = (
+  sessions: Doc<'sessions'>[],
+  now: number,
+): Doc<'bookings'>[] => {
   const booking = (student: Student, nth: number, ago: number) => ({
     id: bookingIdOf(student),
     studentId: student.id,
-    sessionId: cycle(upcomingAt(student.branchId, sessions), nth).id,
+    sessionId: cycle(upcomingAt(student.branchId, sessions, now), nth).id,
     createdAt: now - ago,
     status: 'pending' as const,
   });
@@ -35,14 +47,28 @@ export const sampleBookings = (sessions: Doc<'sessions'>[], now: number): Doc<'b
     booking(VISITORS.sardor, 4, 130 * MINUTE),
     booking(VISITORS.nilufar, 9, 35 * MINUTE),
     booking(VISITORS.otherAziz, 2, 70 * MINUTE),
-    { ...booking(VISITORS.otherSardor, 0, 27 * HOUR), ...decided, status: 'verified' },
-    { ...booking(VISITORS.kseniya, 1, 26 * HOUR), ...decided, status: 'rejected', reason: 'Group is full' },
+    {
+      ...booking(VISITORS.otherSardor, 0, 27 * HOUR),
+      ...decided,
+      status: 'verified',
+    },
+    {
+      ...booking(VISITORS.kseniya, 1, 26 * HOUR),
+      ...decided,
+      status: 'rejected',
+      reason: 'Group is full',
+    },
   ];
 };
 
 export const sampleTickets = (now: number): Ticket[] => {
   /** The student writes first, then they and support take turns. */
-  const ticket = ({ id }: Student, status: Ticket['status'], lastAgo: number, texts: string[]) => ({
+  const ticket = (
+    { id }: Student,
+    status: Ticket['status'],
+    lastAgo: number,
+    texts: string[],
+  ) => ({
     id: `ticket-${id}`,
     studentId: id,
     status,

@@ -16,7 +16,8 @@ export const createRandom = (seed: number) => {
   const between = (min: number, max: number) => uniformInt(generator, min, max);
   return {
     between,
-    pick: <T>(items: readonly T[]) => cycle(items, between(1, items.length || 1)),
+    pick: <T>(items: readonly T[]) =>
+      cycle(items, between(1, items.length || 1)),
     percent: (chance: number) => between(1, 100) <= chance,
   };
 };

@@ -5,7 +5,12 @@ import { generateHistory } from './history';
 import { generateBalances, samplePayments } from './money';
 import { newBooking, newPayment, newReport, newTicket } from './newItems';
 import { generatePeople } from './people';
-import { sampleBookings, sampleModeration, sampleTickets, upcomingAt } from './queues';
+import {
+  sampleBookings,
+  sampleModeration,
+  sampleTickets,
+  upcomingAt,
+} from './queues';
 import { createRandom } from './random';
 import { generateTimetable } from './timetable';
 
@@ -35,8 +40,10 @@ export const generateSchool = ({
   const { classes, ...people } = generatePeople(students, runningClass, random);
   const { sessions, lessons } = generateTimetable(classes, historyDays, now);
 
-  const locals = people.students.filter(({ branchId }) => branchId === BACKLOG_BRANCH);
-  const bookable = upcomingAt(BACKLOG_BRANCH, sessions);
+  const locals = people.students.filter(
+    ({ branchId }) => branchId === BACKLOG_BRANCH,
+  );
+  const bookable = upcomingAt(BACKLOG_BRANCH, sessions, now);
   const arrivals = range(backlog).map(index => ({
     id: `backlog-${index + 1}`,
     student: random.pick(locals),

@@ -3,7 +3,10 @@ import { deleteApp, initializeApp, type App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { backfill } from '../../functions/src/backfill/backfill';
-import { startEmulators, type EmulatorOptions } from '../../test/emulator/emulators';
+import {
+  startEmulators,
+  type EmulatorOptions,
+} from '../../test/emulator/emulators';
 import { PROJECT } from '../addresses';
 import { scratchFolder } from '../script';
 import { SEEDED, type School } from './documents';
@@ -35,13 +38,19 @@ export const startSeededEmulators = async (
   options: Pick<EmulatorOptions, 'ports' | 'settings'> = {},
 ) => {
   const snapshot = path.join(await scratchFolder(), 'school');
-  const bare = await startEmulators({ only: ['firestore'], flags: [`--export-on-exit=${snapshot}`] });
+  const bare = await startEmulators({
+    only: ['firestore'],
+    flags: [`--export-on-exit=${snapshot}`],
+  });
   const seeder = initializeApp({ projectId: PROJECT }, 'seeder');
   await fill(seeder, school);
   await deleteApp(seeder);
   await bare.stop();
 
-  const emulators = await startEmulators({ ...options, flags: [`--import=${snapshot}`] });
+  const emulators = await startEmulators({
+    ...options,
+    flags: [`--import=${snapshot}`],
+  });
   const app = initializeApp({ projectId: PROJECT }, snapshot);
   await createLogins(app);
   return { ...emulators, db: getFirestore(app) };

@@ -5,11 +5,18 @@ import { SCHEMAS, type Doc, type Seeded } from './documents';
 const BATCH = 500;
 
 /** Writes through the collection's schema, so nothing but its fields gets in. */
-export const writeDocs = async <C extends Seeded>(db: Firestore, collection: C, docs: Doc<C>[]) => {
+export const writeDocs = async <C extends Seeded>(
+  db: Firestore,
+  collection: C,
+  docs: Doc<C>[],
+) => {
   for (const part of chunk(docs, BATCH)) {
     const batch = db.batch();
     for (const doc of part) {
-      batch.set(db.collection(collection).doc(doc.id), SCHEMAS[collection].encode(doc));
+      batch.set(
+        db.collection(collection).doc(doc.id),
+        SCHEMAS[collection].encode(doc),
+      );
     }
     await batch.commit();
   }

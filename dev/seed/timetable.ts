@@ -1,5 +1,12 @@
 import { range } from 'es-toolkit';
-import { DAY, dayOf, DEFAULT_ZONE, HOUR, inZone, MINUTE } from '../../src/domain/time';
+import {
+  DAY,
+  dayOf,
+  DEFAULT_ZONE,
+  HOUR,
+  inZone,
+  MINUTE,
+} from '../../src/domain/time';
 import type { Doc } from './documents';
 import { GROUPS_PER_MENTOR, type Class } from './people';
 import { cycle } from './random';
@@ -24,7 +31,11 @@ const statusAt = (now: number, startsAt: number) => {
  * the bells are shifted so that a period has just begun, and for today it takes
  * that period, swapping with its mentor's other group if need be.
  */
-export const generateTimetable = (classes: Class[], historyDays: number, now: number) => {
+export const generateTimetable = (
+  classes: Class[],
+  historyDays: number,
+  now: number,
+) => {
   const midnight = inZone(now, DEFAULT_ZONE).startOf('day').valueOf();
   const justBegun = now - (now % (30 * MINUTE));
   const shift = (justBegun - midnight) % PERIOD;
@@ -36,7 +47,8 @@ export const generateTimetable = (classes: Class[], historyDays: number, now: nu
     if (index === 0 && day === 0) {
       return justBegun;
     }
-    const displaced = index < GROUPS_PER_MENTOR && usualStart(index, day) === justBegun;
+    const displaced =
+      index < GROUPS_PER_MENTOR && usualStart(index, day) === justBegun;
     return usualStart(displaced ? 0 : index, day);
   };
 
@@ -55,7 +67,10 @@ export const generateTimetable = (classes: Class[], historyDays: number, now: nu
           room,
           startsAt,
           endsAt: startsAt + LENGTH,
-          status: index === CANCELLED_TODAY && day === 0 ? 'cancelled' : statusAt(now, startsAt),
+          status:
+            index === CANCELLED_TODAY && day === 0
+              ? 'cancelled'
+              : statusAt(now, startsAt),
         };
         const lesson: Doc<'lessons'> = {
           id: `lesson-${session.id}`,

@@ -6,13 +6,17 @@ import { LOOPBACK } from '../addresses';
 
 /**
  * Any site open in the developer's browser can send requests to loopback. Those
- * carry its origin or, if it has pointed its own name here, its host.
+ * carry its origin, or are marked cross-site, or name its host if it has pointed that here.
  */
 const ownPagesOnly: RequestHandler = (request, response, next) => {
   const { host, origin = `http://${host}` } = request.headers;
+  const embedded =
+    request.get('sec-fetch-site') === 'cross-site' &&
+    request.get('sec-fetch-dest') !== 'document';
   if (
     ['localhost', LOOPBACK].includes(request.hostname) &&
-    origin === `http://${host}`
+    origin === `http://${host}` &&
+    !embedded
   ) {
     next();
   } else {
@@ -31,6 +35,7 @@ export const serve = async (handlers: RequestHandler[], wanted = 0) => {
   await once(server.listen(wanted, LOOPBACK), 'listening');
   const { port } = server.address() as AddressInfo;
   return {
+    port,
     origin: `http://localhost:${port}`,
     stop: async () => {
       server.close().closeAllConnections();

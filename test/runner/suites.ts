@@ -75,7 +75,9 @@ export const runPlaywright = async ({ files, name, report }: Job) => {
 
 /** Run last, when the emulator has seen every query that the tests make. */
 export const checkIndexes = async (): Promise<Tally> => {
-  const missing = await missingIndexes(String(process.env.FIRESTORE_EMULATOR_HOST));
+  const missing = await missingIndexes(
+    String(process.env.FIRESTORE_EMULATOR_HOST),
+  );
   for (const index of missing) {
     console.error(`firestore.indexes.json lacks ${index}`);
   }
