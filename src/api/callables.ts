@@ -1,8 +1,12 @@
 import { collection, doc } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 import { CALLS, type CallName, type Gives, type Takes } from '../domain/calls';
+import { SECOND } from '../domain/time';
 import { services } from './firebase';
 import { request } from './request';
+
+/** Longer than a query's, as a function may have to start first. */
+const DEADLINE = 20 * SECOND;
 
 export const callServer = <N extends CallName>(
   name: N,
@@ -11,7 +15,7 @@ export const callServer = <N extends CallName>(
   request(async () => {
     const { data } = await httpsCallable(services().functions, name)(input);
     return CALLS[name].gives.parse(data);
-  });
+  }, DEADLINE);
 
 /** Firestore's automatic ids need no `crypto`, which React Native lacks. */
 export const newOperationId = (): string =>

@@ -26,7 +26,11 @@ export const FreshnessStrip = ({ load: { freshness, time }, money }: Props) => {
   const { ink, tint } = tones[tone];
   const ofMoney = freshness === 'fresh' ? 'money.asOf' : 'money.lastKnown';
   return (
-    <Line gap="xs" style={[styles.strip, { backgroundColor: tint }]}>
+    <Line
+      gap="xs"
+      aria-busy={freshness === 'refreshing'}
+      style={[styles.strip, { backgroundColor: tint }]}
+    >
       <Icon name={icon} size={16} color={ink} />
       <Txt kind="label" color={ink} style={styles.text}>
         {t(money ? ofMoney : `freshness.${freshness}`, { time })}

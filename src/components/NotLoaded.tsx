@@ -16,6 +16,7 @@ const Bones = () => {
       gap="sm"
       accessible
       role="progressbar"
+      aria-busy
       aria-label={t('common.loading')}
     >
       {range(4).map(index => (

@@ -8,21 +8,19 @@ import { createBackoff } from '../utils/backoff';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 interface Handlers {
-  /** Any cheap request; its fate sets `reachable`. It must not reject. */
-  probe: () => Promise<unknown>;
+  /** Any cheap request; its fate sets `reachable`. */
+  probe: () => void;
   onReconnect: () => void;
   onReturn: () => void;
 }
 
 /** Follows the radio, the server and the app's coming to the front. Returns how to stop. */
 export const watchConnection = ({ probe, onReconnect, onReturn }: Handlers) => {
-  const backoff = createBackoff(async () => {
+  const backoff = createBackoff(() => {
     if (focusManager.isFocused()) {
-      await probe();
+      probe();
     }
-    if (!reachable.getState()) {
-      backoff.later();
-    }
+    backoff.later();
   });
 
   const stopServer = reachable.subscribe(answers => {
@@ -40,7 +38,7 @@ export const watchConnection = ({ probe, onReconnect, onReturn }: Handlers) => {
     } else if (!reachable.getState()) {
       backoff.reset();
       backoff.later();
-      void probe();
+      probe();
     }
   });
 
