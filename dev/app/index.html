@@ -8,7 +8,7 @@
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>
-    <main id="root"></main>
+    <div id="root"></div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

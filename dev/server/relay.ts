@@ -26,6 +26,8 @@ export interface Exchange {
   /** On the wire: headers, and the body as compressed. */
   bytesUp: number;
   bytesDown: number;
+  /** True after the response has finished or the connection has closed. */
+  isClosed: boolean;
   /** These three are missing until an answer reaches the phone. */
   status?: number;
   responseBody?: string;
@@ -125,7 +127,9 @@ export const createRelay = (
       requestBody: String(body),
       bytesUp: wireSize(`${method} ${path}`, request.headers, body),
       bytesDown: 0,
+      isClosed: false,
     };
+    response.once('close', () => (exchange.isClosed = true));
     record?.(exchange);
     if (signal === 'dead') {
       return cut(socket);

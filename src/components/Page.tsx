@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LoadState } from '../utils/loadState';
 import { colors, size, space } from '../utils/theme';
 import { FreshnessStrip } from './FreshnessStrip';
+import { RefreshButton } from './RefreshButton';
 import { RoundButton } from './RoundButton';
 import { useOpenSheets } from './Sheet';
 import { Line, Stack } from './Stack';
@@ -70,15 +71,7 @@ export const Page = ({
           )}
         </Stack>
         <View style={styles.action}>
-          {action ??
-            (load && (
-              <RoundButton
-                icon="refresh"
-                look="bare"
-                label={t('common.refresh')}
-                onPress={load.refresh}
-              />
-            ))}
+          {action ?? (load && <RefreshButton load={load} />)}
         </View>
       </Line>
       {!!load?.savedAt && <FreshnessStrip load={load} money={money} />}

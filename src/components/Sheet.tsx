@@ -24,6 +24,7 @@ interface Props {
   /** Also called by Android's back button. */
   onClose: () => void;
   title: string;
+  subtitle?: string;
   /** For a sheet whose content says what it is. */
   titleHidden?: boolean;
   children: ReactNode;
@@ -33,6 +34,7 @@ export const Sheet = ({
   open,
   onClose,
   title,
+  subtitle,
   titleHidden,
   children,
 }: Props) => {
@@ -79,9 +81,16 @@ export const Sheet = ({
             contentContainerStyle={styles.content}
           >
             {!titleHidden && (
-              <Txt kind="header" role="heading">
-                {title}
-              </Txt>
+              <View>
+                <Txt kind="header" role="heading">
+                  {title}
+                </Txt>
+                {!!subtitle && (
+                  <Txt kind="second" numberOfLines={2}>
+                    {subtitle}
+                  </Txt>
+                )}
+              </View>
             )}
             {children}
           </ScrollView>

@@ -5,11 +5,12 @@ import { SECOND } from '../domain/time';
 import { colors, radius, space } from '../utils/theme';
 import { currentToast, say } from '../utils/toasts';
 import { Icon } from './Icon';
-import { Line, Stack } from './Stack';
+import { Stack } from './Stack';
+import { Tap } from './Tap';
 import { Txt } from './Txt';
 import { useAnnounce } from './useAnnounce';
 
-/** Shows the current toast just above the place where it stands. It never takes a tap. */
+/** Renders the current toast above this element. A tap dismisses it, so it never reaches a covered control. */
 export const Toasts = () => {
   const toast = useStore(currentToast);
   useAnnounce(toast && [toast.title, toast.detail].join(' ').trim());
@@ -24,7 +25,7 @@ export const Toasts = () => {
   return (
     <View role="status" style={styles.anchor}>
       {toast && (
-        <Line style={styles.toast}>
+        <Tap style={styles.toast} onPress={() => say(null)}>
           <Icon
             name={toast.done ? 'check-circle-outline' : 'information-outline'}
             color={colors.onDark}
@@ -37,16 +38,19 @@ export const Toasts = () => {
               </Txt>
             )}
           </Stack>
-        </Line>
+        </Tap>
       )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  anchor: { pointerEvents: 'none', zIndex: 1 },
+  anchor: { zIndex: 1 },
   toast: {
     position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
     left: space.gutter,
     right: space.gutter,
     bottom: space.md,

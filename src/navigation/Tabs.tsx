@@ -5,6 +5,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../components/Icon';
+import { Txt } from '../components/Txt';
 import { QUEUES, queuesOf } from '../domain/queues';
 import { may } from '../domain/viewer';
 import { useAccess } from '../hooks/useDesk';
@@ -17,12 +18,22 @@ import type { TabRoutes } from './routes';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
-const tab = (
+const createTabOptions = (
   title: string,
   icon: 'view-grid' | 'account-group' | 'inbox' | 'account-circle',
 ): BottomTabNavigationOptions => ({
   title,
   tabBarAccessibilityLabel: title,
+  tabBarLabel: ({ color }) => (
+    <Txt
+      kind="pill"
+      color={color}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.2}
+    >
+      {title}
+    </Txt>
+  ),
   tabBarIcon: ({ focused, color }) => (
     <Icon name={focused ? icon : `${icon}-outline`} color={color} size={24} />
   ),
@@ -44,27 +55,27 @@ export const Tabs = () => {
       <Screen
         name="BoardTab"
         component={BoardStack}
-        options={tab(t('tabs.board'), 'view-grid')}
+        options={createTabOptions(t('tabs.board'), 'view-grid')}
       />
       {may(access, 'group.read') && (
         <Screen
           name="GroupsTab"
           component={GroupsScreen}
-          options={tab(t('tabs.groups'), 'account-group')}
+          options={createTabOptions(t('tabs.groups'), 'account-group')}
         />
       )}
       {hasQueues && (
         <Screen
           name="QueuesTab"
           component={QueuesStack}
-          options={tab(t('tabs.queues'), 'inbox')}
+          options={createTabOptions(t('tabs.queues'), 'inbox')}
         />
       )}
       <Screen
         name="MeTab"
         component={MeScreen}
         options={{
-          ...tab(t('tabs.me'), 'account-circle'),
+          ...createTabOptions(t('tabs.me'), 'account-circle'),
           tabBarBadge: unsent || undefined,
         }}
       />
@@ -80,9 +91,9 @@ const styles = StyleSheet.create({
 const OPTIONS: BottomTabNavigationOptions = {
   headerShown: false,
   tabBarHideOnKeyboard: true,
-  tabBarAllowFontScaling: false,
+  tabBarLabelPosition: 'below-icon',
   tabBarInactiveTintColor: colors.second,
   tabBarStyle: styles.bar,
-  tabBarLabelStyle: type.pill,
+
   tabBarBadgeStyle: styles.badge,
 };

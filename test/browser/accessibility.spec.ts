@@ -1,70 +1,61 @@
 import axe from 'axe-core';
-import { en } from '../../src/i18n/en';
-import { ru } from '../../src/i18n/ru';
+import { waitUntilIdle } from './support/driver';
 import { expect, test } from './support/fixtures';
-import { hands } from './support/hands';
-import { settle, signInWith } from './tour/settle';
-import { showcaseSchool } from './tour/showcase';
-import { WALKS, walkSignIn } from './tour/walks';
+import { ROLE_TOURS, visitSignIn } from './tour/navigation';
+import { createShowcaseSchool } from './tour/showcase';
 
-const CONTROLS =
+const CONTROL_SELECTOR =
   'button, a, input, textarea, [role=button], [role=radio], [role=tab]';
 
-const measure = controls =>
-  controls
-    .filter(control => !control.closest('[aria-hidden=true]'))
-    .map(control => ({
-      name: control.ariaLabel ?? control.textContent,
-      box: control.getBoundingClientRect(),
-    }))
-    .filter(({ box }) => Math.round(Math.min(box.width, box.height)) < 44)
-    .map(({ name, box }) => `${name} is ${box.width} by ${box.height}`);
+const findSmallTargets = page =>
+  page
+    .locator(CONTROL_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll(controls =>
+      controls
+        .filter(control => !control.closest('[aria-hidden=true]'))
+        .map(control => ({
+          name: control.ariaLabel ?? control.textContent,
+          box: control.getBoundingClientRect(),
+        }))
+        .filter(({ box }) => Math.round(Math.min(box.width, box.height)) < 44)
+        .map(({ name, box }) => `${name} is ${box.width} by ${box.height}`),
+    );
 
-const inspector = phone => async screen => {
-  const { page } = phone;
-  await settle(phone);
+const findAxeViolations = async page => {
   if (await page.evaluate('!window.axe')) {
     await page.evaluate(axe.source);
   }
   const { violations } = await page.evaluate(
     'axe.run({ resultTypes: ["violations"] })',
   );
-  expect
-    .soft(
-      violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html }) => `${id}: ${html}`),
-      ),
-      screen,
-    )
-    .toEqual([]);
-  expect
-    .soft(
-      await page
-        .locator(CONTROLS)
-        .filter({ visible: true })
-        .evaluateAll(measure),
-      screen,
-    )
-    .toEqual([]);
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html}`),
+  );
 };
 
-test('Sign-in passes axe, with no target under 44 pt', async ({ newPhone }) => {
-  const phone = hands(await newPhone());
-  await walkSignIn(phone, en, inspector(phone));
+const auditScreen = async (phone, screenName) => {
+  await waitUntilIdle(phone);
+  expect.soft(await findAxeViolations(phone.page), screenName).toEqual([]);
+  expect.soft(await findSmallTargets(phone.page), screenName).toEqual([]);
+};
+
+test('Sign-in passes axe, with no target under 44 pt', async ({ openApp }) => {
+  const phone = await openApp();
+  await visitSignIn(phone, name => auditScreen(phone, name));
 });
 
-test('every other screen does too, in Russian on a phone 320 pt wide', async ({
-  newPhone,
+test('every signed-in screen passes axe, with no target under 44 pt, in Russian at 320 pt', async ({
+  openAppAs,
 }) => {
   test.slow();
-  const { staff } = await showcaseSchool();
-  for (const [role, walk] of Object.entries(WALKS)) {
-    const device = await newPhone({
+  const { staff } = await createShowcaseSchool();
+  for (const [role, visitScreens] of Object.entries(ROLE_TOURS)) {
+    const phone = await openAppAs(staff[role], {
       locale: 'ru-RU',
       viewport: { width: 320, height: 640 },
       push: 'denied',
     });
-    const phone = await signInWith(device, ru, staff[role]);
-    await walk(phone, ru, inspector(phone));
+    await visitScreens(phone, name => auditScreen(phone, `${role} ${name}`));
   }
 });

@@ -54,7 +54,11 @@ export const FigureCard = ({
         </Stack>
       </Line>
       <Notice {...LOOKS[load.freshness]} text={label()} />
-      <Stack gap="xs" style={styles.figure}>
+      <Stack
+        gap="xs"
+        aria-busy={load.freshness === 'refreshing'}
+        style={styles.figure}
+      >
         {!figure && !failing && (
           <ActivityIndicator size="large" color={colors.primary} aria-hidden />
         )}

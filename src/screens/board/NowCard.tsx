@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Pill } from '../../components/Pill';
 import { Line, Stack } from '../../components/Stack';
@@ -8,6 +8,7 @@ import { Txt } from '../../components/Txt';
 import { phaseOf, upNext } from '../../domain/agenda';
 import { sessionsOn } from '../../domain/lists';
 import { whyNoMarks } from '../../domain/register';
+import type { Session } from '../../domain/rows';
 import { nextMidnight } from '../../domain/time';
 import { may, zoneOf } from '../../domain/viewer';
 import { useAccess, useBranchNames } from '../../hooks/useDesk';
@@ -17,7 +18,6 @@ import { useNow } from '../../hooks/useNow';
 import { useSavedWork } from '../../hooks/useOutbox';
 import { dotted } from '../../utils/names';
 import { colors, radius, space } from '../../utils/theme';
-import type { Session } from '../../domain/rows';
 
 const ACTIONS = {
   take: 'check-all',
@@ -28,7 +28,8 @@ const ACTIONS = {
 const useOwnNextSession = () => {
   const access = useAccess();
   const now = useNow();
-  const own = (sessions: Session[]) =>
+  const isManager = may(access, 'branch.oversee');
+  const findOwnSession = (sessions: Session[]) =>
     upNext(
       sessions.filter(({ mentorId }) => mentorId === access.userId),
       now,
@@ -40,11 +41,16 @@ const useOwnNextSession = () => {
       aside: true,
       enabled:
         today.load.savedAt !== null &&
-        !own(today.rows) &&
-        !may(access, 'branch.oversee'),
+        !findOwnSession(today.rows) &&
+        !isManager,
     },
   );
-  return own(today.rows) ?? own(tomorrow.rows);
+  const { savedAt, freshness } = today.load;
+  return {
+    session: findOwnSession(today.rows) ?? findOwnSession(tomorrow.rows),
+    // A manager rarely has a session of their own, so no space is reserved for one.
+    isLoading: !isManager && savedAt === null && freshness === 'refreshing',
+  };
 };
 
 /** The user's own running or next session. */
@@ -56,7 +62,18 @@ export const NowCard = () => {
   const formats = useFormats();
   const branches = useBranchNames();
   const saved = useSavedWork();
-  const session = useOwnNextSession();
+  const { session, isLoading } = useOwnNextSession();
+  if (isLoading) {
+    return (
+      <View
+        accessible
+        role="progressbar"
+        aria-busy
+        aria-label={t('common.loading')}
+        style={styles.skeleton}
+      />
+    );
+  }
   if (!session) {
     return null;
   }
@@ -107,5 +124,11 @@ const styles = StyleSheet.create({
     padding: space.lg,
     borderRadius: radius.hero,
     backgroundColor: colors.hero,
+  },
+  // The card's height at the default font scale, so that the tiles do not shift.
+  skeleton: {
+    height: 189,
+    borderRadius: radius.hero,
+    backgroundColor: colors.border,
   },
 });

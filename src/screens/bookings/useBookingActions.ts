@@ -14,6 +14,7 @@ export const useBookingActions = (onSettled?: () => void) => {
     ...useRejection<Booking>({
       allowed,
       title: t('bookings.whyReject'),
+      getSubtitle: booking => booking.derived.student.fullName,
       suggestions: t('bookings.reasons', { returnObjects: true }),
       reject: (booking, reason) =>
         decide(

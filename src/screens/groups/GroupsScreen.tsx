@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Pill } from '../../components/Pill';
+import { RefreshButton } from '../../components/RefreshButton';
 import { RowCard } from '../../components/Row';
+import { Line } from '../../components/Stack';
 import { groupsOf } from '../../domain/lists';
 import { flaggedAbsences } from '../../domain/register';
 import type { Group } from '../../domain/rows';
@@ -38,12 +40,18 @@ const GroupCard = ({ group }: { group: Group }) => {
 
 export const GroupsScreen = () => {
   const { t } = useTranslation();
+  const list = useBranchList(groupsOf);
   return (
     <ListPage
       top
       title={t('tabs.groups')}
-      action={<Bell />}
-      list={useBranchList(groupsOf)}
+      action={
+        <Line gap="xs">
+          <RefreshButton load={list.load} />
+          <Bell />
+        </Line>
+      }
+      list={list}
       renderRow={group => <GroupCard group={group} />}
       empty={{
         icon: 'account-group-outline',

@@ -13,6 +13,7 @@ export const useReviewActions = (onSettled?: () => void) => {
     allowed,
     optional: true,
     title: t('moderation.whyReject'),
+    getSubtitle: item => item.preview,
     suggestions: t('moderation.reasons', { returnObjects: true }),
     reject: (item, reason) =>
       decide(item, { decision: 'rejected', reason }, t('status.rejected')),

@@ -131,6 +131,7 @@ export const PaymentSheet = ({ id, open, onClose }: Props) => {
       open={open}
       onClose={close}
       title={t(asking ? 'payments.whyFlag' : 'payments.one')}
+      subtitle={row?.derived.student.fullName}
       titleHidden={!asking}
     >
       {row ? content(row) : <NoItem gone={row === null} load={load} />}

@@ -1,36 +1,29 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Heading } from '../../components/Heading';
 import { Notice } from '../../components/Notice';
 import { Page, type PageProps } from '../../components/Page';
-import { RoundButton } from '../../components/RoundButton';
+import { RefreshButton } from '../../components/RefreshButton';
 import { Scroll } from '../../components/Scroll';
 import { Line } from '../../components/Stack';
 import { SECOND } from '../../domain/time';
 import { useDesk } from '../../hooks/useDesk';
 import { COUNTS_KEY } from '../../offline/queries';
 import type { LoadState } from '../../utils/loadState';
+import { space } from '../../utils/theme';
 import { Bell } from '../alerts/Bell';
 import { BranchFilter } from './BranchFilter';
-import { StyleSheet } from 'react-native';
-import { space } from '../../utils/theme';
 
 const RECOUNT_AFTER = 30 * SECOND;
 
-/** The heading over the counts, with the twin of pulling down. */
 export const CountsHeading = ({ load }: { load: LoadState }) => {
   const { t } = useTranslation();
   return (
     <Line spread style={styles.heading}>
       <Heading title={t('board.waiting')} />
-      <RoundButton
-        look="bare"
-        icon="refresh"
-        label={t('common.refresh')}
-        busy={load.freshness === 'refreshing'}
-        onPress={load.refresh}
-      />
+      <RefreshButton load={load} />
     </Line>
   );
 };

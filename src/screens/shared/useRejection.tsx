@@ -6,6 +6,8 @@ import type { Outcome } from '../../hooks/useDecision';
 
 interface Options<Item> {
   title: string;
+  /** Identifies the item, because the sheet also opens from a list. */
+  getSubtitle: (item: Item) => string;
   suggestions: string[];
   optional?: boolean;
   allowed: boolean;
@@ -15,6 +17,7 @@ interface Options<Item> {
 /** Asks for a reason in a sheet, then rejects. The sheet stays, with its text, if that fails. */
 export const useRejection = <Item extends { id: string }>({
   title,
+  getSubtitle,
   allowed,
   reject,
   ...form
@@ -38,7 +41,12 @@ export const useRejection = <Item extends { id: string }>({
       setStage('open');
     },
     sheet: item && (
-      <Sheet open={allowed && stage !== 'closed'} onClose={close} title={title}>
+      <Sheet
+        open={allowed && stage !== 'closed'}
+        onClose={close}
+        title={title}
+        subtitle={getSubtitle(item)}
+      >
         <ReasonForm
           {...form}
           reason={reason}

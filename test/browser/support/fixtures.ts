@@ -1,18 +1,21 @@
 import { test as base, expect } from '@playwright/test';
+import type { Login } from '../../../dev/app/controls';
 import { createPhone, type Phone, type PhoneOptions } from './phone';
 
 interface Fixtures {
-  /** A new phone with the app open. An error that the app leaves uncaught fails the test. */
-  newPhone: (options?: PhoneOptions) => Promise<Phone>;
+  /** Opens the app on a new phone. An uncaught error in the app fails the test. */
+  openApp: (options?: PhoneOptions) => Promise<Phone>;
+  /** Opens the app on a new phone and signs in with `login`. */
+  openAppAs: (login: Login, options?: PhoneOptions) => Promise<Phone>;
 }
 
 export const test = base.extend<Fixtures>({
-  newPhone: async ({ browser }, provide) => {
+  openApp: async ({ browser }, provide) => {
     const phones: Phone[] = [];
     await provide(async options => {
       const phone = await createPhone(browser, options);
       phones.push(phone);
-      await phone.restart();
+      await phone.restartApp();
       return phone;
     });
     await Promise.all(phones.map(phone => phone.close()));
@@ -21,6 +24,13 @@ export const test = base.extend<Fixtures>({
       'uncaught errors in the app',
     ).toEqual([]);
   },
+
+  openAppAs: ({ openApp }, provide) =>
+    provide(async (login, options) => {
+      const phone = await openApp(options);
+      await phone.signIn(login);
+      return phone;
+    }),
 });
 
 export { expect };

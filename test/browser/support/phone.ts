@@ -4,7 +4,6 @@ import {
   appAddress,
   pushTokenOf,
   type Command,
-  type Login,
   type Switches,
 } from '../../../dev/app/controls';
 import { createRelay, type Exchange } from '../../../dev/server/relay';
@@ -12,8 +11,14 @@ import { serve } from '../../../dev/server/serve';
 import type { Signal } from '../../../dev/server/signals';
 import type { PushPermission } from '../../../dev/standIns/localPush';
 import { webBuildFolder } from '../../../dev/webBuild';
+import { en } from '../../../src/i18n/en';
+import { ru } from '../../../src/i18n/ru';
+import { uz } from '../../../src/i18n/uz';
 import type { PushMessage } from '../../../src/notifications/PushChannel';
 import { runningEmulators } from '../../emulator/environment';
+import { createDriver } from './driver';
+
+const TRANSLATIONS = { en, ru, uz };
 
 export interface PhoneOptions {
   timeZone?: string;
@@ -24,7 +29,7 @@ export interface PhoneOptions {
   push?: Switches['push'];
 }
 
-/** A phone with its own storage and signal. `restart()` starts the app on it. */
+/** A phone with its own storage and signal. `restartApp()` starts the app on it. */
 export const createPhone = async (
   browser: Browser,
   options: PhoneOptions = {},
@@ -76,42 +81,37 @@ export const createPhone = async (
     return send({ type: 'pushPermission', permission });
   };
 
+  const language = options.locale?.slice(0, 2) ?? 'en';
+
   return {
+    ...createDriver(page, TRANSLATIONS[language]),
     page,
     /** Every request to the server so far, oldest first. */
     exchanges,
     /** What the app threw and nothing caught. */
     errors,
 
-    /** Fills in the form and waits for the Board. */
-    signIn: async ({ email, password }: Login) => {
-      await page.getByLabel('Email', { exact: true }).fill(email);
-      await page.getByLabel('Password', { exact: true }).fill(password);
-      await page.getByRole('button', { name: 'Sign in', exact: true }).tap();
-      await page.getByTestId('board').waitFor();
-    },
-
     /** The radio stays on, whatever the signal. */
-    signal: (next: Signal) => {
+    setSignal: (next: Signal) => {
       signal = next;
       tune();
     },
 
-    airplane: (on: boolean) => {
+    setAirplaneMode: (on: boolean) => {
       switches.airplane = on;
       tune();
       return send({ type: 'airplane', on });
     },
 
     /** Kills the app and opens it again. Storage, signal and switches stay. */
-    restart: async () => {
+    restartApp: async () => {
       await page.goto('about:blank');
       await page.goto(appAddress(origin, switches));
       await page.locator('#root > *').first().waitFor({ state: 'attached' });
     },
 
     /** All that the device keeps, by key. The secret is under `keychain`. */
-    stored: async (): Promise<Record<string, string>> => {
+    readStorage: async (): Promise<Record<string, string>> => {
       const { origins } = await context.storageState({ indexedDB: true });
       return Object.fromEntries(
         origins.flatMap(({ localStorage, ...databases }) => [

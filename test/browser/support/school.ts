@@ -1,55 +1,72 @@
-import { completed, eventually } from '../../support/eventually';
+import { FieldValue } from 'firebase-admin/firestore';
+import { HOUR } from '../../../src/domain/time';
 import {
   addBooking,
   addClass,
   addSession,
   addStaff,
   addStudent,
+  db,
   read,
 } from '../../support/panel';
-import { HOUR } from '../../../src/domain/time';
 import { expect } from './fixtures';
 
-export const hoursFromNow = hours => new Date(Date.now() + hours * HOUR);
+const POLL_OPTIONS = { intervals: [100], timeout: 60_000 };
 
-/** The document that the panel wrote, once the server has completed it. */
-export const ready = async (collection, written) => {
-  const document = await written;
-  await completed(collection, document.id);
+export const getDateInHours = hours => new Date(Date.now() + hours * HOUR);
+
+/** Polls until the Firestore document contains `expectedFields`. */
+export const expectDocument = (collection, id, expectedFields) =>
+  expect
+    .poll(async () => ({ ...(await read(collection, id)) }), POLL_OPTIONS)
+    .toMatchObject(expectedFields);
+
+/** Resolves to the written document after its trigger has added `derived`. */
+export const waitForDerived = async (collection, pendingWrite) => {
+  const document = await pendingWrite;
+  await expectDocument(collection, document.id, { derived: {} });
   return document;
 };
 
-/** Waits until a document on the server matches. */
-export const serverHas = (collection, id, fields) =>
-  eventually(async () =>
-    expect(await read(collection, id)).toMatchObject(fields),
-  );
+export const updateDocument = (collection, { id }, fields) =>
+  db.collection(collection).doc(id).update(fields);
 
-/** A mentor's running class, ready to be marked. */
-export const readyClass = async (size = 3) => {
-  const school = await addClass(size);
-  await serverHas('sessions', school.session.id, {
-    derived: { rosterSize: size },
+export const grantPermission = (staff, permission) =>
+  updateDocument('permissionMaps', staff, {
+    permissions: FieldValue.arrayUnion(permission),
   });
-  await serverHas('rosters', school.session.id, { branchId: school.branch.id });
-  await completed('groups', school.group.id);
+
+export const revokePermissions = (staff, ...permissions) =>
+  updateDocument('permissionMaps', staff, {
+    permissions: FieldValue.arrayRemove(...permissions),
+  });
+
+/** Creates a branch with a mentor, a group and a running session, and waits for their triggers. */
+export const createClass = async (studentCount = 3) => {
+  const school = await addClass(studentCount);
+  const { session, branch, group } = school;
+  await expectDocument('sessions', session.id, {
+    derived: { rosterSize: studentCount },
+  });
+  await expectDocument('rosters', session.id, { branchId: branch.id });
+  await waitForDerived('groups', group);
   return school;
 };
 
-/** A branch with a manager, and a pending booking for each name. */
-export const withBookings = async (...names) => {
-  const school = await readyClass();
-  const later = await addSession(school.group, { startsAt: hoursFromNow(2.5) });
+/** Creates a class, a manager, a later session and one pending booking for each of `studentNames`. */
+export const createBookings = async (...studentNames) => {
+  const school = await createClass();
+  const laterSession = await addSession(school.group, {
+    startsAt: getDateInHours(2.5),
+  });
   const bookings = await Promise.all(
-    names.map(async fullName =>
-      ready(
-        'bookings',
-        addBooking(await addStudent(school.branch, { fullName }), later),
-      ),
-    ),
+    studentNames.map(async fullName => {
+      const student = await addStudent(school.branch, { fullName });
+      return waitForDerived('bookings', addBooking(student, laterSession));
+    }),
   );
   const manager = await addStaff('branch_manager', school.branch, {
     displayName: 'Rustam Valiyev',
   });
-  return { ...school, later, bookings, manager };
+  return { ...school, laterSession, bookings, manager };
 };

@@ -1,18 +1,35 @@
 import { chromium } from '@playwright/test';
 import { findChromium } from '../../../dev/prerequisites';
-import { en } from '../../../src/i18n/en';
-import { ru } from '../../../src/i18n/ru';
-import { uz } from '../../../src/i18n/uz';
-import { hands } from '../support/hands';
+import { waitUntilIdle } from '../support/driver';
 import { createPhone } from '../support/phone';
-import { settle, signInWith } from './settle';
-import { emptySchool, showcaseSchool } from './showcase';
-import { walkLists, WALKS, walkSignIn } from './walks';
+import { ROLE_TOURS, visitLists, visitSignIn } from './navigation';
+import { createEmptySchool, createShowcaseSchool } from './showcase';
 
-const SMALL = { width: 320, height: 640 };
+const SMALL_VIEWPORT = { width: 320, height: 640 };
 
-/** A first start, on which the server lets the user in and then fails. */
-const failing = ({ page }) =>
+export const SETS = {
+  loaded: { createSchool: createShowcaseSchool },
+  offline: { createSchool: createShowcaseSchool, isOffline: true },
+  empty: { createSchool: createEmptySchool, tour: visitLists },
+  failed: {
+    createSchool: createEmptySchool,
+    tour: visitLists,
+    readsFail: true,
+  },
+  uzbek: { createSchool: createShowcaseSchool, locale: 'uz-UZ' },
+  'russian-320': {
+    createSchool: createShowcaseSchool,
+    locale: 'ru-RU',
+    viewport: SMALL_VIEWPORT,
+  },
+  'long-names-320': {
+    createSchool: () => createShowcaseSchool({ longNames: true }),
+    viewport: SMALL_VIEWPORT,
+  },
+};
+
+/** Sign-in still succeeds; every query and count gets HTTP 429. */
+const rejectReads = page =>
   page.route(/\/documents|boardCounts/, route =>
     route.fulfill({
       status: 429,
@@ -20,59 +37,57 @@ const failing = ({ page }) =>
     }),
   );
 
-export const SETS = {
-  loaded: { school: showcaseSchool },
-  offline: { school: showcaseSchool, offline: true },
-  empty: { school: emptySchool, walk: walkLists },
-  failed: { school: emptySchool, walk: walkLists, prepare: failing },
-  uzbek: { school: showcaseSchool, w: uz, locale: 'uz-UZ' },
-  'russian-320': {
-    school: showcaseSchool,
-    w: ru,
-    locale: 'ru-RU',
-    viewport: SMALL,
-  },
-  'long-names-320': {
-    school: () => showcaseSchool({ longNames: true }),
-    viewport: SMALL,
-  },
+const saveScreenshot = async (phone, path) => {
+  await phone.page
+    .locator('[aria-busy=true]:visible, [role=status] > *')
+    .first()
+    .waitFor({ state: 'hidden' });
+  await waitUntilIdle(phone);
+  await phone.page.screenshot({ path });
 };
 
-/** Saves a picture of every screen of one set in `folder`. */
-export const capture = async (set, folder) => {
-  const { school, walk, prepare, offline, w = en, ...options } = SETS[set];
-  const { staff } = await school();
-  const browser = await chromium.launch({ executablePath: findChromium() });
+const saveOfflineScreenshot = async (phone, path) => {
+  const wasOnline = await phone.page.evaluate('navigator.onLine');
+  await waitUntilIdle(phone);
+  await phone.setAirplaneMode(true);
+  await saveScreenshot(phone, path);
+  await phone.setAirplaneMode(!wasOnline);
+};
 
-  const visit = async (role, steps) => {
-    const device = await createPhone(browser, {
-      ...options,
+/** Saves a screenshot of every screen of the set `setName` in `outputDirectory`. */
+export const captureSet = async (setName, outputDirectory) => {
+  const { createSchool, tour, readsFail, isOffline, ...phoneOptions } =
+    SETS[setName];
+  const { staff } = await createSchool();
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  const saveScreen = isOffline ? saveOfflineScreenshot : saveScreenshot;
+
+  const captureTour = async (role, visitScreens) => {
+    const phone = await createPhone(browser, {
+      ...phoneOptions,
       push: 'denied',
       scale: 2,
     });
     try {
-      await prepare?.(device);
-      await device.restart();
-      const phone = staff[role]
-        ? await signInWith(device, w, staff[role])
-        : hands(device);
-      await steps(phone, w, async name => {
-        await settle(phone);
-        const cutHere =
-          offline && (await phone.page.evaluate('navigator.onLine'));
-        await (cutHere && phone.airplane(true).then(() => settle(phone)));
-        await phone.page.screenshot({ path: `${folder}/${role}-${name}.png` });
-        await (cutHere && phone.airplane(false));
-      });
+      if (readsFail) {
+        await rejectReads(phone.page);
+      }
+      await phone.restartApp();
+      if (staff[role]) {
+        await phone.signIn(staff[role]);
+      }
+      await visitScreens(phone, name =>
+        saveScreen(phone, `${outputDirectory}/${role}-${name}.png`),
+      );
     } finally {
-      await device.close();
+      await phone.close();
     }
   };
 
   try {
-    await visit('anyone', walkSignIn);
-    for (const [role, steps] of Object.entries(WALKS)) {
-      await visit(role, walk ?? steps);
+    await captureTour('anyone', visitSignIn);
+    for (const [role, roleTour] of Object.entries(ROLE_TOURS)) {
+      await captureTour(role, tour ?? roleTour);
     }
   } finally {
     await browser.close();

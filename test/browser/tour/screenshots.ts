@@ -11,7 +11,7 @@ runScript(async () => {
     buildWeb(path.resolve('out/screenshots/.web')),
   ]);
   // The panel connects as it loads, so the emulators come first.
-  const { capture, SETS } = await import('./capture');
+  const { captureSet, SETS } = await import('./capture');
   const asked = process.argv.slice(2);
   for (const set of asked.length > 0 ? asked : Object.keys(SETS)) {
     if (!SETS[set]) {
@@ -19,7 +19,7 @@ runScript(async () => {
         `No set is called ${set}. Choose from: ${Object.keys(SETS).join(', ')}.`,
       );
     }
-    await capture(set, `out/screenshots/${set}`);
+    await captureSet(set, `out/screenshots/${set}`);
     console.log(`out/screenshots/${set}`);
   }
 });

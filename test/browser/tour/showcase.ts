@@ -13,7 +13,7 @@ import {
   addTicket,
   put,
 } from '../../support/panel';
-import { ready, serverHas } from '../support/school';
+import { waitForDerived, expectDocument } from '../support/school';
 
 const STUDENTS = [
   'Aziz Rahimov',
@@ -51,11 +51,11 @@ const addEveryRole = async (branch, named = name => name) =>
     ),
   );
 
-export const emptySchool = async () => ({
+export const createEmptySchool = async () => ({
   staff: await addEveryRole(await addBranch({ name: 'Sergeli' })),
 });
 
-export const showcaseSchool = async ({ longNames = false } = {}) => {
+export const createShowcaseSchool = async ({ longNames = false } = {}) => {
   const named = longNames ? stretched : name => name;
   const branch = await addBranch({
     name: named('Chilonzor'),
@@ -64,7 +64,7 @@ export const showcaseSchool = async ({ longNames = false } = {}) => {
   const staff = await addEveryRole(branch, named);
   const students = await Promise.all(
     STUDENTS.map((name, index) =>
-      ready(
+      waitForDerived(
         'students',
         addStudent(branch, {
           fullName: named(name),
@@ -104,7 +104,7 @@ export const showcaseSchool = async ({ longNames = false } = {}) => {
       markedBy: staff.mentor.id,
       markedAt: startsAt,
     });
-    await ready('feedback', { id });
+    await waitForDerived('feedback', { id });
   };
   const [running, later, tomorrow, untaken] = await Promise.all([
     session(maths, 0),
@@ -122,7 +122,7 @@ export const showcaseSchool = async ({ longNames = false } = {}) => {
   await taught(ielts, -3, index => [null, 'late', 'absent'][index]);
 
   const lesson = ({ id, groupId }, topic) =>
-    ready(
+    waitForDerived(
       'lessons',
       put('lessons', {
         groupId,
@@ -131,18 +131,18 @@ export const showcaseSchool = async ({ longNames = false } = {}) => {
         date: dayOf(Date.now(), branch.timeZone),
       }),
     );
-  const booking = await ready(
+  const booking = await waitForDerived(
     'bookings',
     addBooking(malika, later, { createdAt: ago(300) }),
   );
   await Promise.all([
     lesson(running, 'Quadratic functions'),
     lesson(later, 'Writing Task 2'),
-    ready('sessions', untaken),
+    waitForDerived('sessions', untaken),
     ...[sardor, nilufar].map(student =>
-      ready('bookings', addBooking(student, tomorrow)),
+      waitForDerived('bookings', addBooking(student, tomorrow)),
     ),
-    ready(
+    waitForDerived(
       'moderationItems',
       addReport({
         branchId: branch.id,
@@ -151,7 +151,7 @@ export const showcaseSchool = async ({ longNames = false } = {}) => {
           'Mock test 4, question 17: both B and D come to 12, but only B is accepted.',
       }),
     ),
-    ready(
+    waitForDerived(
       'moderationItems',
       addReport({
         branchId: branch.id,
@@ -160,7 +160,7 @@ export const showcaseSchool = async ({ longNames = false } = {}) => {
         preview: ESSAY,
       }),
     ),
-    ready(
+    waitForDerived(
       'tickets',
       addTicket(malika, {
         bookingId: booking.id,
@@ -179,9 +179,9 @@ export const showcaseSchool = async ({ longNames = false } = {}) => {
         ],
       }),
     ),
-    ready('tickets', addTicket(nilufar)),
+    waitForDerived('tickets', addTicket(nilufar)),
     ...[sardor, members[2], members[0]].map((student, index) =>
-      ready(
+      waitForDerived(
         'paymentItems',
         addPayment(student, {
           amountMinor: [120_000_000, 85_000_050, 240_000_000][index],
@@ -196,7 +196,7 @@ export const showcaseSchool = async ({ longNames = false } = {}) => {
       currency: 'UZS',
     }),
   ]);
-  await serverHas('sessions', running.id, {
+  await expectDocument('sessions', running.id, {
     derived: { topics: ['Quadratic functions'] },
   });
   return { staff };
