@@ -12,8 +12,7 @@ const service = 'uz.bugun.staff.sign-in';
 /** The iOS Keychain or Android Keystore. The secret stays on this phone and needs no prompt. */
 export const keychain: SecretStore = {
   read: async () => {
-    // Android can lose its key. Signing in again mends that; a rejection would stop Auth for good.
-    const entry = await getGenericPassword({ service }).catch(() => null);
+    const entry = await getGenericPassword({ service });
     return entry ? entry.password : null;
   },
   write: async secret => {
