@@ -1,18 +1,22 @@
-/** The Android and iOS release builds also run this file in Node, to stop before they compile. */
+/** Release builds for Android and iOS also run this module in Node, to fail before they compile. */
 import { z } from 'zod';
-import file from '../../firebase.app.json';
+import appConfig from '../../firebase.app.json';
 import type { FirebaseSettings } from './settings';
 
-const filled = z.string().trim().min(1);
-const parsed = z
-  .object({ projectId: filled, appId: filled, apiKey: filled })
-  .safeParse(file);
+const nonEmptyString = z.string().trim().min(1);
+const result = z
+  .object({
+    projectId: nonEmptyString,
+    appId: nonEmptyString,
+    apiKey: nonEmptyString,
+  })
+  .safeParse(appConfig);
 
-if (!parsed.success) {
-  const missing = parsed.error.issues.flatMap(issue => issue.path).join(', ');
+if (!result.success) {
+  const missingKeys = result.error.issues.flatMap(issue => issue.path);
   throw new Error(
-    `A release needs the school's Firebase settings: fill in ${missing} in firebase.app.json. See docs/phones.md.`,
+    `Missing Firebase settings: set ${missingKeys.join(', ')} in firebase.app.json. See docs/phones.md.`,
   );
 }
 
-export const releaseSettings: FirebaseSettings = { options: parsed.data };
+export const releaseSettings: FirebaseSettings = { options: result.data };

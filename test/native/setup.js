@@ -15,3 +15,10 @@ jest.mock('react-native-worklets', () =>
 require('@react-native/jest-preset/jest/MockNativeMethods').default.measureInWindow.mockImplementation(
   cb => cb(0, 0, 300, 40),
 );
+require('react-native').NativeModules.RNKeychainManager =
+  require('./support/fakeKeychain').fakeKeychainModule;
+
+// React Native's AbortController lacks Node's `reason`, `throwIfAborted`, `any` and `timeout`.
+const abortPolyfill = require('abort-controller/dist/abort-controller');
+global.AbortController = abortPolyfill.AbortController;
+global.AbortSignal = abortPolyfill.AbortSignal;
