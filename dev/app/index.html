@@ -8,6 +8,7 @@
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>
+    <header><h1>Bugun</h1></header>
     <div id="root"></div>
     <script type="module" src="./main.tsx"></script>
   </body>

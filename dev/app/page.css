@@ -13,6 +13,12 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 
+/* The host page's heading, for screen readers only. */
+body > header {
+  position: absolute;
+  clip-path: inset(50%);
+}
+
 #root {
   display: flex;
   flex-direction: column;

@@ -28,6 +28,8 @@ export interface Exchange {
   bytesDown: number;
   /** True after the response has finished or the connection has closed. */
   isClosed: boolean;
+  /** When the emulator received the request and when it responded. */
+  serverInterval?: [startedAt: number, endedAt: number];
   /** These three are missing until an answer reaches the phone. */
   status?: number;
   responseBody?: string;
@@ -141,7 +143,9 @@ export const createRelay = (
       await up(exchange.bytesUp);
     }
 
+    const forwardedAt = Date.now();
     const answer = await answerTo(request, body, exchange);
+    exchange.serverInterval = [forwardedAt, Date.now()];
     const packed = gzipSync(answer.body);
     const headers = {
       'content-type': answer.type,

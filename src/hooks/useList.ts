@@ -8,7 +8,7 @@ import type { Collection } from '../domain/rows';
 import { selects, type Selection } from '../domain/selection';
 import type { Viewer } from '../domain/viewer';
 import { keepFirstPage, rowsOf } from '../offline/knownRows';
-import { listQuery } from '../offline/queries';
+import { listQuery, STALE_AFTER } from '../offline/queries';
 import { useAccess, useViewer } from './useDesk';
 import { useLoadState } from './useLoadState';
 import { useNow } from './useNow';
@@ -31,7 +31,8 @@ export const useList = <C extends Collection>(
   const query = useInfiniteQuery({
     ...options,
     enabled,
-    refetchOnMount: aside || 'always',
+    // Zero reloads the list on mount and whenever a filter changes `selection`.
+    staleTime: aside ? STALE_AFTER : 0,
     placeholderData: () => {
       const page =
         within && client.getQueryData(listQuery(within).queryKey)?.pages[0];

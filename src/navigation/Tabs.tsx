@@ -23,7 +23,7 @@ const createTabOptions = (
   icon: 'view-grid' | 'account-group' | 'inbox' | 'account-circle',
 ): BottomTabNavigationOptions => ({
   title,
-  tabBarAccessibilityLabel: title,
+
   tabBarLabel: ({ color }) => (
     <Txt
       kind="pill"

@@ -54,6 +54,7 @@ export const RoomPicker = ({ session }: { session: Session }) => {
       labelField="label"
       valueField="room"
       placeholder={t('room.change')}
+      accessibilityLabel={t('room.change')}
       disable={busy}
       autoScroll={false}
       onChange={({ room, label }) =>

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { Heading } from '../../components/Heading';
 import { Notice } from '../../components/Notice';
 import { Page, type PageProps } from '../../components/Page';
@@ -10,7 +11,7 @@ import { Scroll } from '../../components/Scroll';
 import { Line } from '../../components/Stack';
 import { SECOND } from '../../domain/time';
 import { useDesk } from '../../hooks/useDesk';
-import { COUNTS_KEY } from '../../offline/queries';
+import { countsQuery } from '../../offline/queries';
 import type { LoadState } from '../../utils/loadState';
 import { space } from '../../utils/theme';
 import { Bell } from '../alerts/Bell';
@@ -35,7 +36,8 @@ export const CountsPage = ({
   ...page
 }: PageProps & { load: LoadState }) => {
   const { t } = useTranslation();
-  const { client } = useDesk();
+  const { client, branchFilter } = useDesk();
+  const branchId = useStore(branchFilter);
   const inDoubt =
     load.stale || load.freshness === 'offline' || load.freshness === 'failed';
 
@@ -43,12 +45,12 @@ export const CountsPage = ({
     useCallback(() => {
       void client.invalidateQueries(
         {
-          queryKey: COUNTS_KEY,
+          queryKey: countsQuery(branchId).queryKey,
           predicate: query => query.isStaleByTime(RECOUNT_AFTER),
         },
         { cancelRefetch: false },
       );
-    }, [client]),
+    }, [client, branchId]),
   );
 
   return (

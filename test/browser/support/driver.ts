@@ -14,6 +14,8 @@ export const createDriver = (page, strings = en) => {
   const getRow = text => rows.filter({ hasText: text });
   const getTile = queueName => page.getByTestId(`tile-${queueName}`);
 
+  const openTab = name => page.getByRole('tab', { name }).tap();
+
   const submitSignInForm = async ({ email, password }) => {
     await getControl('textbox', strings.signIn.email).fill(email);
     await getControl('textbox', strings.signIn.password).fill(password);
@@ -40,7 +42,7 @@ export const createDriver = (page, strings = en) => {
     selectRadio: name => getControl('radio', name).tap(),
     openTile: queueName => getTile(queueName).tap(),
     openRow: text => getRow(text).getByRole('button').first().tap(),
-    openTab: name => getControl('tab', name).tap(),
+    openTab,
     goBack: () => getControl('button', strings.common.back).tap(),
 
     submitSignInForm,
@@ -49,7 +51,7 @@ export const createDriver = (page, strings = en) => {
       await page.getByTestId('board').waitFor();
     },
     signOut: async () => {
-      await getControl('tab', strings.tabs.me).tap();
+      await openTab(strings.tabs.me);
       await getControl('button', strings.signOut.action).tap();
     },
   };

@@ -16,9 +16,12 @@ import { ru } from '../../../src/i18n/ru';
 import { uz } from '../../../src/i18n/uz';
 import type { PushMessage } from '../../../src/notifications/PushChannel';
 import { runningEmulators } from '../../emulator/environment';
-import { createDriver } from './driver';
+import { createDriver, waitUntilIdle } from './driver';
 
 const TRANSLATIONS = { en, ru, uz };
+/** `pauseAt` rejects a time that has already passed in the page. */
+const PAUSE_MARGIN_MS = 5000;
+const CLOCK_STEP_COUNT = 10;
 
 export interface PhoneOptions {
   timeZone?: string;
@@ -27,6 +30,8 @@ export interface PhoneOptions {
   /** Device pixels to a point. */
   scale?: number;
   push?: Switches['push'];
+  /** Installs Playwright's clock, which runs at normal speed until a test moves or pauses it. */
+  hasFakeClock?: boolean;
 }
 
 /** A phone with its own storage and signal. `restartApp()` starts the app on it. */
@@ -57,6 +62,9 @@ export const createPhone = async (
     hasTouch: true,
     isMobile: true,
   });
+  if (options.hasFakeClock) {
+    await context.clock.install();
+  }
   const page = await context.newPage();
   const errors: Error[] = [];
   page.on('pageerror', error => errors.push(error));
@@ -108,6 +116,22 @@ export const createPhone = async (
       await page.goto('about:blank');
       await page.goto(appAddress(origin, switches));
       await page.locator('#root > *').first().waitFor({ state: 'attached' });
+    },
+
+    /** Stops the app's timers. Requires `hasFakeClock`. */
+    pauseClock: async () => {
+      await page.clock.pauseAt(
+        (await page.evaluate(() => Date.now())) + PAUSE_MARGIN_MS,
+      );
+      await waitUntilIdle({ page, exchanges });
+    },
+
+    /** Runs the paused clock for `durationMs`, in steps, so that requests complete in between. */
+    advanceClock: async (durationMs: number) => {
+      for (let step = 0; step < CLOCK_STEP_COUNT; step++) {
+        await waitUntilIdle({ page, exchanges });
+        await page.clock.runFor(durationMs / CLOCK_STEP_COUNT);
+      }
     },
 
     /** All that the device keeps, by key. The secret is under `keychain`. */
