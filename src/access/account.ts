@@ -7,7 +7,7 @@ import {
   watchIdentity,
 } from '../api/identity';
 import type { Access } from '../domain/calls';
-import type { FailureReason } from '../domain/failure';
+import { Failure, type FailureReason } from '../domain/failure';
 import type { PushChannel } from '../notifications/PushChannel';
 import { leavePush } from '../notifications/registration';
 import { countsQuery, loadCounts } from '../offline/queries';
@@ -44,27 +44,32 @@ export const createAccount = (storage: DeviceStorage, push?: PushChannel) => {
 
   const open = async (shelf: Shelf, map: Access) => {
     const desk: Desk = await openDesk(shelf, map, () =>
-      inTurn(() => turnOut(desk, 'not-staff')),
+      inTurn(() => forceSignOut(desk, 'not-staff')),
     );
     return desk;
   };
 
-  const leave = async (desk: Desk, endedBy: FailureReason | null) => {
-    desk.outbox.stop();
+  const releaseCredentials = async (notifyServer: boolean) => {
     if (push) {
-      await leavePush(push, endedBy === null);
+      await leavePush(push, notifyServer);
     }
     await dropIdentity().catch(noop);
+  };
+
+  const clearUserState = (desk: Desk, endedBy: FailureReason | null) => {
     say(null);
     state.setState({ desk: null, endedBy });
     desk.client.clear();
   };
 
   /** A sign-out that the user did not choose keeps their unsent work for their return. */
-  const turnOut = async (desk: Desk, reason: FailureReason) => {
+  const forceSignOut = async (desk: Desk, reason: FailureReason) => {
     if (state.getState().desk === desk) {
+      desk.outbox.stop();
+      // Before any I/O: Auth may already hold another user, whose rows the screens would load.
+      clearUserState(desk, reason);
       await desk.shelf.close(COPIES).catch(desk.shelf.abandon);
-      await leave(desk, reason);
+      await releaseCredentials(false);
     }
   };
 
@@ -74,7 +79,10 @@ export const createAccount = (storage: DeviceStorage, push?: PushChannel) => {
       if (!desk) {
         await dropIdentity().catch(noop);
       } else if (desk.access.getState().userId !== currentUserId()) {
-        await turnOut(desk, 'signed-out');
+        await forceSignOut(desk, 'signed-out');
+      } else {
+        // The outbox sends nothing until Auth has confirmed the user.
+        void desk.outbox.flush();
       }
     });
 
@@ -100,14 +108,17 @@ export const createAccount = (storage: DeviceStorage, push?: PushChannel) => {
 
     signIn: (email: string, password: string) =>
       inTurn(async () => {
-        await proveIdentity(email, password);
+        // Before authenticating: if the app is killed next, it must not resume an earlier user.
+        await sweep(storage, COPIES);
+        const { user } = await proveIdentity(email, password);
         try {
           const counting = loadCounts(null);
           counting.catch(noop);
-          const [map] = await Promise.all([
-            loadAccess(),
-            sweep(storage, COPIES),
-          ]);
+          const map = await loadAccess();
+          // An earlier sign-in that timed out can still complete and replace Auth's user.
+          if (map.userId !== user.uid) {
+            throw new Failure('unexpected');
+          }
           const desk = await open(openShelf(storage, map.userId), map);
           await storeAccess(desk.shelf, map);
           desk.client
@@ -130,7 +141,9 @@ export const createAccount = (storage: DeviceStorage, push?: PushChannel) => {
         const { desk } = state.getState();
         if (desk) {
           await desk.shelf.close([...COPIES, ...OWN_WORK]);
-          await leave(desk, null);
+          desk.outbox.stop();
+          await releaseCredentials(true);
+          clearUserState(desk, null);
         }
       }),
   };

@@ -24,6 +24,9 @@ export const openDesk = async (
   /** The branch that the user has filtered by, or null for all. */
   const branchFilter = createStore<string | null>(() => null);
 
+  /** The latest deletion of cached rows that the user may no longer read. */
+  let cacheDeletion = Promise.resolve();
+
   const checkAccess = async (): Promise<void> => {
     const map = await loadAccess().catch(error => {
       if (failedFor(error, 'not-staff')) {
@@ -38,14 +41,16 @@ export const openDesk = async (
     if (map.readAt < before.readAt) {
       return;
     }
-    const lostSome = accessShrank(before, map);
-    const forgotten = lostSome ? cache.forget() : Promise.resolve();
-    if (lostSome) {
+    if (accessShrank(before, map)) {
+      cacheDeletion = cache.forget();
       branchFilter.setState(null);
+    } else {
+      // Retries an earlier deletion that failed.
+      cacheDeletion = cacheDeletion.catch(() => shelf.empty('cache'));
     }
     access.setState(map, true);
     // Stored last: if the app dies first, the next start finds the same loss again.
-    await forgotten
+    await cacheDeletion
       .then(() => storeAccess(shelf, access.getState()))
       .catch(noop);
   };
@@ -56,9 +61,10 @@ export const openDesk = async (
   const [cache, drafts, outbox] = await Promise.all([
     openDeviceCache(shelf, client),
     openDrafts(shelf),
-    openOutbox(shelf, entry =>
+    openOutbox(shelf, (entry, isCancelled) =>
       deliver(entry, {
-        viewer: access.getState,
+        getViewer: access.getState,
+        isCancelled,
         checkAccess,
         onFeedbackDone: item =>
           applyChange(client, access.getState(), 'feedback', item),

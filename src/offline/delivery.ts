@@ -2,174 +2,272 @@
  * Takes one outbox entry to the server. The rules refuse without saying why, so
  * after a refusal this reads what they read, and sends what still applies.
  */
-import { isEqual, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
+import { currentUserId } from '../api/identity';
 import { loadPage, loadRow } from '../api/reads';
 import { writeFeedback, writeRegister } from '../api/writes';
-import {
-  asFailure,
-  failedFor,
-  Failure,
-  OUTBOX_REFUSALS,
-} from '../domain/failure';
+import type { Marks, Ratings } from '../domain/documents';
+import { failedFor, Failure, type OutboxRefusal } from '../domain/failure';
 import { feedbackFor } from '../domain/lists';
 import type { Permission } from '../domain/permissions';
 import { whyNoMarks } from '../domain/register';
-import type { FeedbackItem, Pupil } from '../domain/rows';
+import type { Collection, FeedbackItem, Pupil, Register } from '../domain/rows';
 import { MINUTE } from '../domain/time';
 import { atBranch, may, type Viewer } from '../domain/viewer';
 import {
   namesMissingFrom,
-  type Delivery,
   type EntryOf,
   type OutboxEntry,
 } from '../domain/work';
 import { serverNow } from '../utils/clock';
 
+/** The rules accept a `markedAt` up to two minutes ahead; this leaves a margin. */
+const MAX_ACCEPTED_SKEW = MINUTE;
+/** A `savedAt` further ahead of the server than this is reset instead of waited for. */
+const MAX_AWAITED_SKEW = 10 * MINUTE;
+
 interface Sender {
-  viewer: () => Viewer;
+  getViewer: () => Viewer;
+  isCancelled: () => boolean;
   /** Reads the permission map again, and with it the server's time. */
   checkAccess: () => Promise<unknown>;
   onFeedbackDone: (item: FeedbackItem) => Promise<void>;
 }
 
-const idsOf = (students: Pupil[]) => students.map(({ id }) => id);
+/** A request carries Auth's current user, who can change between two steps of a delivery. */
+const requestAsAuthor = async <T>(
+  sender: Sender,
+  sendRequest: () => Promise<T>,
+): Promise<T> => {
+  if (sender.isCancelled()) {
+    throw new Error('Delivery was cancelled');
+  }
+  if (currentUserId() !== sender.getViewer().userId) {
+    throw new Failure('signed-out');
+  }
+  return sendRequest();
+};
 
-const passes = (write: Promise<void>) =>
-  write.then(
-    () => true,
-    error =>
-      failedFor(error, 'denied', 'not-found') ? false : Promise.reject(error),
-  );
+/** Resolves to `'denied'` if the rules refuse the request. Any other failure rejects. */
+const tryRequest = <T>(sender: Sender, sendRequest: () => Promise<T>) =>
+  requestAsAuthor(sender, sendRequest).catch(error => {
+    if (failedFor(error, 'denied', 'not-found')) {
+      return 'denied' as const;
+    }
+    throw error;
+  });
 
-const confirmAccess = async (
+const tryLoadRow = <C extends Collection>(
+  sender: Sender,
+  collection: C,
+  id: string,
+) => tryRequest(sender, () => loadRow(collection, id));
+
+const checkPermission = async (
   sender: Sender,
   permission: Permission,
   branchId: string,
 ) => {
-  await sender.checkAccess();
-  const viewer = atBranch(sender.viewer(), branchId);
-  if (!may(viewer, permission) || viewer.branches.length === 0) {
-    throw new Failure('access-changed');
-  }
+  await requestAsAuthor(sender, sender.checkAccess);
+  const viewer = atBranch(sender.getViewer(), branchId);
+  return may(viewer, permission) && viewer.branches.length > 0;
 };
 
-const sent = (entry: OutboxEntry, at: number, roster: Pupil[]): Delivery => ({
-  state: 'sent',
-  at,
-  left: namesMissingFrom(entry.students, roster),
-  joined: namesMissingFrom(roster, entry.students),
-});
+/** `storedValues` are the marks or ratings that the server holds for the entry. */
+const markSent = (
+  entry: OutboxEntry,
+  storedValues: Marks | Ratings,
+  roster: Pupil[],
+): OutboxEntry => {
+  const enteredValues = entry.kind === 'register' ? entry.marks : entry.ratings;
+  const omittedStudents = entry.students.filter(
+    ({ id }) => enteredValues[id] && !storedValues[id],
+  );
+  return {
+    ...entry,
+    delivery: {
+      state: 'sent',
+      at: entry.savedAt,
+      left: omittedStudents.map(({ fullName }) => fullName),
+      joined: namesMissingFrom(roster, entry.students),
+    },
+  };
+};
 
-/** A save cannot lie in the future: if it does, the phone's clock was moved. */
-const markedAtOf = ({ savedAt }: OutboxEntry) =>
-  savedAt > serverNow() + MINUTE ? serverNow() : savedAt;
+const markRefused = (
+  entry: OutboxEntry,
+  reason: OutboxRefusal,
+  by: string | null = null,
+): OutboxEntry => ({ ...entry, delivery: { state: 'refused', reason, by } });
+
+/** Compares the marks too, since a save on another phone can have the same timestamp. */
+const isSaveOf = (register: Register, entry: EntryOf<'register'>) =>
+  register.markedAt === entry.savedAt &&
+  Object.entries(entry.marks).every(
+    ([studentId, mark]) =>
+      !(studentId in register.marks) || register.marks[studentId] === mark,
+  );
+
+const resendRegister = async (entry: EntryOf<'register'>, sender: Sender) => {
+  if (!(await checkPermission(sender, 'attendance.mark', entry.branchId))) {
+    return markRefused(entry, 'access-changed');
+  }
+  const { sessionId, savedAt: markedAt } = entry;
+  const markedBy = sender.getViewer().userId;
+  const [session, roster, register] = await Promise.all([
+    tryLoadRow(sender, 'sessions', sessionId),
+    tryLoadRow(sender, 'rosters', sessionId),
+    tryLoadRow(sender, 'registers', sessionId),
+  ]);
+  if (!session) {
+    return markRefused(entry, 'not-found');
+  }
+  if (session === 'denied' || roster === 'denied' || register === 'denied') {
+    return markRefused(entry, 'denied');
+  }
+  if (!roster) {
+    throw new Failure('not-ready');
+  }
+  if (register?.markedBy === markedBy && isSaveOf(register, entry)) {
+    return markSent(entry, register.marks, roster.students);
+  }
+  const reason = whyNoMarks(sender.getViewer(), session, register, serverNow());
+  if (reason) {
+    return markRefused(entry, reason, session.derived.attendance?.markedByName);
+  }
+
+  // The phone's clock was ahead at the save. The outbox stores a reset `savedAt` before
+  // it resends, so retries are replays. A small skew is waited out: an older save with
+  // a similar timestamp may still be in flight, and would overwrite a reset one.
+  const resetSavedAt = Math.max(serverNow(), (register?.markedAt ?? 0) + 1);
+  if (markedAt > resetSavedAt + MAX_AWAITED_SKEW) {
+    return { ...entry, savedAt: resetSavedAt };
+  }
+  if (markedAt > serverNow() + MAX_ACCEPTED_SKEW) {
+    throw new Failure('not-ready');
+  }
+  if (register && register.markedAt >= markedAt) {
+    return markRefused(entry, 'newer-save');
+  }
+
+  // The rules keep an existing mark even if its student has left the roster.
+  const applicableMarks = pick(entry.marks, [
+    ...roster.studentIds,
+    ...Object.keys(register?.marks ?? {}),
+  ]);
+  if (Object.keys(applicableMarks).length === 0) {
+    return markRefused(entry, 'roster-changed');
+  }
+  const marks = { ...register?.marks, ...applicableMarks };
+  await requestAsAuthor(sender, () =>
+    writeRegister(sessionId, { ...session, marks, markedBy, markedAt }),
+  );
+  return markSent(entry, marks, roster.students);
+};
 
 const deliverRegister = async (entry: EntryOf<'register'>, sender: Sender) => {
-  const { sessionId } = entry;
-  const markedBy = sender.viewer().userId;
-  let markedAt = markedAtOf(entry);
-  if (
-    await passes(writeRegister(sessionId, { ...entry, markedBy, markedAt }))
-  ) {
-    return sent(
-      entry,
-      markedAt,
-      (await loadRow('rosters', sessionId))?.students ?? entry.students,
-    );
+  const { sessionId, savedAt: markedAt } = entry;
+  const markedBy = sender.getViewer().userId;
+  const writeResult = await tryRequest(sender, () =>
+    writeRegister(sessionId, { ...entry, markedBy, markedAt }),
+  );
+  if (writeResult === 'denied') {
+    return resendRegister(entry, sender);
   }
-
-  await confirmAccess(sender, 'attendance.mark', entry.branchId);
-  markedAt = markedAtOf(entry);
-  const [session, roster, taken] = await Promise.all([
-    loadRow('sessions', sessionId),
-    loadRow('rosters', sessionId),
-    loadRow('registers', sessionId),
-  ]);
-  if (!session || !roster) {
-    throw new Failure(session ? 'not-ready' : 'not-found');
-  }
-  if (taken?.markedBy === markedBy && taken.markedAt === markedAt) {
-    return sent(entry, markedAt, roster.students);
-  }
-  const obstacle = whyNoMarks(sender.viewer(), session, taken, serverNow());
-  if (obstacle) {
-    throw new Failure(obstacle, {
-      by: session.derived.attendance?.markedByName,
-    });
-  }
-  if (taken && taken.markedAt > markedAt) {
-    throw new Failure('newer-save');
-  }
-  const marks = pick({ ...taken?.marks, ...entry.marks }, roster.studentIds);
-  if (Object.keys(marks).length === 0) {
-    throw new Failure('roster-changed');
-  }
-  await writeRegister(sessionId, { ...session, marks, markedBy, markedAt });
-  return sent(entry, markedAt, roster.students);
+  const roster = await tryLoadRow(sender, 'rosters', sessionId);
+  const { students } = roster && roster !== 'denied' ? roster : entry;
+  return markSent(entry, entry.marks, students);
 };
 
-const findItem = async ({ sessionId }: OutboxEntry, viewer: Viewer) => {
-  const { rows } = await loadPage(feedbackFor(viewer, sessionId));
-  return rows.find(({ status }) => status === 'owed') ?? rows[0];
-};
-
-/** An item that is not there may be about to open, unless its session rules that out. */
-const whyNoItem = async (entry: EntryOf<'feedback'>, { userId }: Viewer) => {
-  const session = entry.itemId
-    ? null
-    : await loadRow('sessions', entry.sessionId);
-  if (!session) {
-    return 'not-found';
-  }
-  if (session.status === 'cancelled') {
-    return 'session-cancelled';
-  }
-  return session.mentorId === userId ? 'not-ready' : 'denied';
-};
-
-const resendFeedback = async (
+/** A missing item may be about to open, unless its session rules that out. */
+const handleMissingItem = async (
   entry: EntryOf<'feedback'>,
   sender: Sender,
-): Promise<FeedbackItem> => {
-  await confirmAccess(sender, 'feedback.write', entry.branchId);
-  const item = await findItem(entry, sender.viewer());
+) => {
+  const session = entry.itemId
+    ? null
+    : await tryLoadRow(sender, 'sessions', entry.sessionId);
+  if (!session) {
+    return markRefused(entry, 'not-found');
+  }
+  if (session === 'denied' || session.mentorId !== sender.getViewer().userId) {
+    return markRefused(entry, 'denied');
+  }
+  if (session.status === 'cancelled') {
+    return markRefused(entry, 'session-cancelled');
+  }
+  throw new Failure('not-ready');
+};
+
+/** An earlier attempt may have stored the entry without the ratings of students who left. */
+const isSubmissionOf = (item: FeedbackItem, entry: EntryOf<'feedback'>) =>
+  item.comment === entry.comment &&
+  Object.entries(item.ratings).every(
+    ([studentId, rating]) => entry.ratings[studentId] === rating,
+  );
+
+const completeFeedback = async (
+  entry: EntryOf<'feedback'>,
+  sender: Sender,
+  doneItem: FeedbackItem,
+) => {
+  await sender.onFeedbackDone(doneItem);
+  return markSent(entry, doneItem.ratings, doneItem.derived.students);
+};
+
+const resendFeedback = async (entry: EntryOf<'feedback'>, sender: Sender) => {
+  if (!(await checkPermission(sender, 'feedback.write', entry.branchId))) {
+    return markRefused(entry, 'access-changed');
+  }
+  const page = await tryRequest(sender, () =>
+    loadPage(feedbackFor(sender.getViewer(), entry.sessionId)),
+  );
+  if (page === 'denied') {
+    return markRefused(entry, 'denied');
+  }
+  const item =
+    page.rows.find(({ status }) => status === 'owed') ?? page.rows[0];
   if (!item) {
-    throw new Failure(await whyNoItem(entry, sender.viewer()));
+    return handleMissingItem(entry, sender);
+  }
+  if (item.status === 'done') {
+    return isSubmissionOf(item, entry)
+      ? completeFeedback(entry, sender, item)
+      : markRefused(entry, 'feedback-done');
   }
   const { comment } = entry;
-  const ratings = pick(entry.ratings, idsOf(item.derived.students));
-  if (item.status === 'owed') {
-    await writeFeedback(item.id, ratings, comment);
-  } else if (!isEqual([item.ratings, item.comment], [ratings, comment])) {
-    throw new Failure('feedback-done');
-  }
-  return { ...item, ratings, comment, status: 'done' };
+  const studentIds = item.derived.students.map(({ id }) => id);
+  const ratings = pick(entry.ratings, studentIds);
+  await requestAsAuthor(sender, () => writeFeedback(item.id, ratings, comment));
+  const doneItem: FeedbackItem = { ...item, ratings, comment, status: 'done' };
+  return completeFeedback(entry, sender, doneItem);
 };
 
 const deliverFeedback = async (entry: EntryOf<'feedback'>, sender: Sender) => {
   const { itemId, ratings, comment } = entry;
-  const landed =
-    itemId && (await passes(writeFeedback(itemId, ratings, comment)));
-  const item =
-    (landed && (await loadRow('feedback', itemId))) ||
-    (await resendFeedback(entry, sender));
-  await sender.onFeedbackDone(item);
-  return sent(entry, entry.savedAt, item.derived.students);
+  if (!itemId) {
+    return resendFeedback(entry, sender);
+  }
+  const writeResult = await tryRequest(sender, () =>
+    writeFeedback(itemId, ratings, comment),
+  );
+  if (writeResult === 'denied') {
+    return resendFeedback(entry, sender);
+  }
+  const item = await tryLoadRow(sender, 'feedback', itemId);
+  return item && item !== 'denied'
+    ? completeFeedback(entry, sender, item)
+    : markSent(entry, ratings, entry.students);
 };
 
-export const deliver = async (
+/**
+ * Resolves with `entry` as sent, as refused, or still waiting with a reset `savedAt`.
+ * Rejects if the attempt should be retried; a `denied` rejection had no visible cause.
+ */
+export const deliver = (
   entry: OutboxEntry,
   sender: Sender,
-): Promise<Delivery> => {
-  try {
-    return await (entry.kind === 'register'
-      ? deliverRegister(entry, sender)
-      : deliverFeedback(entry, sender));
-  } catch (error) {
-    const reason = OUTBOX_REFUSALS.find(refusal => failedFor(error, refusal));
-    if (!reason) {
-      throw error;
-    }
-    return { state: 'refused', reason, by: asFailure(error).by };
-  }
-};
+): Promise<OutboxEntry> =>
+  entry.kind === 'register'
+    ? deliverRegister(entry, sender)
+    : deliverFeedback(entry, sender);

@@ -24,9 +24,15 @@ export const parseDraft = <K extends DraftKind>(
   data: unknown,
 ): DraftOf[K] | undefined => SCHEMAS[kind].safeParse(data).data;
 
+const isValidRecord = ({ name, data }: { name: string; data: unknown }) =>
+  Object.entries(schemas).some(
+    ([kind, schema]) =>
+      name.startsWith(`${kind}/`) && schema.safeParse(data).success,
+  );
+
 /** What the user has entered and not yet saved or sent, per item. */
 export const openDrafts = async (shelf: Shelf) => {
-  const stored = await shelf.read('drafts');
+  const stored = (await shelf.read('drafts')).filter(isValidRecord);
   const all = createStore<Record<string, unknown>>(() =>
     Object.fromEntries(stored.map(({ name, data }) => [name, data])),
   );

@@ -1,5 +1,6 @@
 import { keyBy, noop, omit, partition } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
+import { failedFor } from '../domain/failure';
 import { DAY } from '../domain/time';
 import {
   outboxEntry,
@@ -18,14 +19,22 @@ import type { Shelf } from './shelf';
 const KEEP_SENT = 2 * DAY;
 
 const WAITING: Delivery = { state: 'waiting' };
+const DENIED: Delivery = { state: 'refused', reason: 'denied', by: null };
+
+/** A denial with no visible cause is usually a race with a trigger or another write. */
+const MAX_UNEXPLAINED_DENIALS = 6;
 
 /**
  * Registers and feedback on their way to the server. `deliver` resolves with the
- * server's last word on an entry, and rejects if it is worth another try.
+ * updated entry, and rejects if the attempt should be retried. Its `isCancelled`
+ * turns true once the entry is replaced or discarded, or the outbox is stopped.
  */
 export const openOutbox = async (
   shelf: Shelf,
-  deliver: (entry: OutboxEntry) => Promise<Delivery>,
+  deliver: (
+    entry: OutboxEntry,
+    isCancelled: () => boolean,
+  ) => Promise<OutboxEntry>,
 ) => {
   const [expired, kept] = partition(
     (await shelf.read('outbox')).flatMap(
@@ -41,6 +50,7 @@ export const openOutbox = async (
   );
   const inTurn = createTurns();
   const inFlight = new Set<string>();
+  const denialCounts = new WeakMap<OutboxEntry, number>();
   const backoff = createBackoff(() => flush());
   let stopped = false;
 
@@ -64,19 +74,39 @@ export const openOutbox = async (
     );
   };
 
+  const isCancelled = (entry: OutboxEntry) =>
+    stopped || current(workKey(entry)) !== entry;
+
+  const attemptDelivery = async (entry: OutboxEntry): Promise<OutboxEntry> => {
+    try {
+      return await deliver(entry, () => isCancelled(entry));
+    } catch (error) {
+      if (failedFor(error, 'denied')) {
+        const denialCount = (denialCounts.get(entry) ?? 0) + 1;
+        denialCounts.set(entry, denialCount);
+        if (denialCount >= MAX_UNEXPLAINED_DENIALS) {
+          return { ...entry, delivery: DENIED };
+        }
+      }
+      throw error;
+    }
+  };
+
   const send = async (entry: OutboxEntry) => {
     const key = workKey(entry);
     inFlight.add(key);
     try {
-      const delivery = await deliver(entry);
+      const updatedEntry = await attemptDelivery(entry);
       await inTurn(async () => {
-        // If it was saved again meanwhile, the newer one still has to go.
-        if (current(key) === entry) {
-          await store({ ...entry, delivery });
+        if (!isCancelled(entry)) {
+          await store(updatedEntry);
         }
       });
     } catch {
-      return backoff.later();
+      // A newer save of a cancelled entry is sent at once, without backoff.
+      if (!isCancelled(entry)) {
+        return backoff.later();
+      }
     } finally {
       inFlight.delete(key);
     }
