@@ -9,7 +9,19 @@ const inNode = name => ({
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    inNode('unit'),
+    {
+      ...inNode('unit'),
+      // Global lookups in Jest's sandbox are slow, and dominate the property tests.
+      sandboxInjectedGlobals: [
+        'Array',
+        'JSON',
+        'Math',
+        'Number',
+        'Object',
+        'Promise',
+        'Symbol',
+      ],
+    },
     inNode('rules'),
     inNode('functions'),
     {
