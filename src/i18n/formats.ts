@@ -62,8 +62,13 @@ export const timeFormats = (
   const nearDays = new Map(
     NEAR_DAYS.map(([name, days]) => [shiftDay(today, days), name]),
   );
-  const format = (at: number, pattern: string) =>
-    inZone(at, zone).locale(LOCALES[language].dates).format(pattern);
+  const format = (at: number, pattern: string) => {
+    const text = inZone(at, zone)
+      .locale(LOCALES[language].dates)
+      .format(pattern);
+    // Uzbek writes months and weekdays in lower case; moment's locale capitalizes them.
+    return language === 'uz' ? text.toLowerCase() : text;
+  };
 
   const time = (at: number) => format(at, 'HH:mm');
   const dayWithin = (at: number) => {
