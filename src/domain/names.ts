@@ -20,16 +20,20 @@ const LATIN: Record<string, string> = {
 /** U+02B9 to U+02BF are letters to Unicode, so they have to be named. */
 const APOSTROPHES = /['`´‘’‛′＇\u02b9-\u02bf]/g;
 
+/** Cyrillic е is `ye` at the start of a word, and after a vowel, ъ or ь. */
+const IOTATED_E = /(^|[^\p{L}\p{M}\d]|[аеёиоуўэюяъь])е/gu;
+
 /** The words of a text in lower-case Latin, with no apostrophes, accents or invisible marks. */
 export const wordsOf = (text: string): string[] =>
   text
     .replace(APOSTROPHES, '')
+    .replace(/\p{Cf}/gu, '')
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/(^|[\s\-аеёиоуўэюяъь])е/g, '$1ye')
+    .replace(IOTATED_E, '$1ye')
     .replace(/[^ -~]/g, letter => LATIN[letter] ?? letter)
     .normalize('NFD')
-    .replace(/[\p{M}\p{Cf}]/gu, '')
+    .replace(/\p{M}/gu, '')
     .match(/[\p{L}\d]+/gu) ?? [];
 
 const DOUBLED: Rule = [/([a-z])\1+/g, '$1'];
