@@ -6,6 +6,7 @@ import { pick } from 'es-toolkit';
 import { currentUserId } from '../api/identity';
 import { loadPage, loadRow } from '../api/reads';
 import { writeFeedback, writeRegister } from '../api/writes';
+import type { Access } from '../domain/calls';
 import type { Marks, Ratings } from '../domain/documents';
 import { failedFor, Failure, type OutboxRefusal } from '../domain/failure';
 import { feedbackFor } from '../domain/lists';
@@ -13,13 +14,12 @@ import type { Permission } from '../domain/permissions';
 import { whyNoMarks } from '../domain/register';
 import type { Collection, FeedbackItem, Pupil, Register } from '../domain/rows';
 import { MINUTE } from '../domain/time';
-import { atBranch, may, type Viewer } from '../domain/viewer';
+import { atBranch, may } from '../domain/viewer';
 import {
   namesMissingFrom,
   type EntryOf,
   type OutboxEntry,
 } from '../domain/work';
-import { serverNow } from '../utils/clock';
 
 /** The rules accept a `markedAt` up to two minutes ahead; this leaves a margin. */
 const MAX_ACCEPTED_SKEW = MINUTE;
@@ -27,7 +27,7 @@ const MAX_ACCEPTED_SKEW = MINUTE;
 const MAX_AWAITED_SKEW = 10 * MINUTE;
 
 interface Sender {
-  getViewer: () => Viewer;
+  getViewer: () => Access;
   isCancelled: () => boolean;
   /** Reads the permission map again, and with it the server's time. */
   checkAccess: () => Promise<unknown>;
@@ -113,7 +113,8 @@ const resendRegister = async (entry: EntryOf<'register'>, sender: Sender) => {
     return markRefused(entry, 'access-changed');
   }
   const { sessionId, savedAt: markedAt } = entry;
-  const markedBy = sender.getViewer().userId;
+  // `readAt` was just refreshed, and no change of the phone's clock can affect it.
+  const { userId: markedBy, readAt: serverTime } = sender.getViewer();
   const [session, roster, register] = await Promise.all([
     tryLoadRow(sender, 'sessions', sessionId),
     tryLoadRow(sender, 'rosters', sessionId),
@@ -131,7 +132,7 @@ const resendRegister = async (entry: EntryOf<'register'>, sender: Sender) => {
   if (register?.markedBy === markedBy && isSaveOf(register, entry)) {
     return markSent(entry, register.marks, roster.students);
   }
-  const reason = whyNoMarks(sender.getViewer(), session, register, serverNow());
+  const reason = whyNoMarks(sender.getViewer(), session, register, serverTime);
   if (reason) {
     return markRefused(entry, reason, session.derived.attendance?.markedByName);
   }
@@ -139,11 +140,11 @@ const resendRegister = async (entry: EntryOf<'register'>, sender: Sender) => {
   // The phone's clock was ahead at the save. The outbox stores a reset `savedAt` before
   // it resends, so retries are replays. A small skew is waited out: an older save with
   // a similar timestamp may still be in flight, and would overwrite a reset one.
-  const resetSavedAt = Math.max(serverNow(), (register?.markedAt ?? 0) + 1);
+  const resetSavedAt = Math.max(serverTime, (register?.markedAt ?? 0) + 1);
   if (markedAt > resetSavedAt + MAX_AWAITED_SKEW) {
     return { ...entry, savedAt: resetSavedAt };
   }
-  if (markedAt > serverNow() + MAX_ACCEPTED_SKEW) {
+  if (markedAt > serverTime + MAX_ACCEPTED_SKEW) {
     throw new Failure('not-ready');
   }
   if (register && register.markedAt >= markedAt) {

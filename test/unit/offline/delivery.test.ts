@@ -1,6 +1,6 @@
 import { startSimulation, type Simulation } from './simulation/simulation';
 import { without } from 'es-toolkit';
-import { HOUR, MINUTE, SECOND } from '../../../src/domain/time';
+import { DAY, HOUR, MINUTE, SECOND } from '../../../src/domain/time';
 import { WRITE_TIMEOUT_MS } from './simulation/fakeApi';
 import { getSessionId } from './simulation/fakeServer';
 import { buildFeedbackWork, buildRegisterWork } from './simulation/work';
@@ -197,6 +197,16 @@ describe('a device clock that was moved ahead', () => {
     expect(getDelivery('register').state).toBe('sent');
     expect(server.appliedWrites).toHaveLength(1);
   });
+});
+
+test('a device clock moved back during the resend causes no refusal', async () => {
+  startRegisterSave();
+  removeStudent('student-6');
+  await scheduler.runUntil('loadRow:sessions', 'request');
+  simulation.clock.shiftDeviceTime(-DAY);
+  await scheduler.runUntilIdle();
+
+  expect(getDelivery('register').state).toBe('sent');
 });
 
 test('an entry discarded during its delivery is not written', async () => {
