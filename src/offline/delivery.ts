@@ -113,8 +113,10 @@ const resendRegister = async (entry: EntryOf<'register'>, sender: Sender) => {
     return markRefused(entry, 'access-changed');
   }
   const { sessionId, savedAt: markedAt } = entry;
+  // One snapshot: a concurrent access check can replace the map during the reads below.
+  const viewer = sender.getViewer();
   // `readAt` was just refreshed, and no change of the phone's clock can affect it.
-  const { userId: markedBy, readAt: serverTime } = sender.getViewer();
+  const { userId: markedBy, readAt: serverTime } = viewer;
   const [session, roster, register] = await Promise.all([
     tryLoadRow(sender, 'sessions', sessionId),
     tryLoadRow(sender, 'rosters', sessionId),
@@ -132,7 +134,7 @@ const resendRegister = async (entry: EntryOf<'register'>, sender: Sender) => {
   if (register?.markedBy === markedBy && isSaveOf(register, entry)) {
     return markSent(entry, register.marks, roster.students);
   }
-  const reason = whyNoMarks(sender.getViewer(), session, register, serverTime);
+  const reason = whyNoMarks(viewer, session, register, serverTime);
   if (reason) {
     return markRefused(entry, reason, session.derived.attendance?.markedByName);
   }

@@ -139,6 +139,19 @@ describe('refusals', () => {
     },
   );
 
+  test('a permission revoked during the resend is reported as access-changed', async () => {
+    startRegisterSave();
+    removeStudent('student-6');
+    await scheduler.runUntil('loadRow:sessions', 'response');
+    await scheduler.runStep('hang');
+    server.users.aziza.permissions = ['session.read'];
+    await simulation.complete(simulation.desk.recheckAccess());
+    scheduler.resumeHungOperation();
+    await simulation.runFor(SECOND);
+
+    expect(getDelivery('register').reason).toBe('access-changed');
+  });
+
   test('a denial that persists with no visible cause becomes a refusal', async () => {
     server.openFeedback(SESSION_ID);
     const work = buildFeedbackWork(server, SESSION_ID, 'x'.repeat(1001));
