@@ -21,6 +21,7 @@ import {
 import {
   addFeedback,
   addLesson,
+  amend,
   derivedOf,
   everyDoc,
   fromNow,
@@ -109,6 +110,63 @@ test('the triggers that it fires write nothing: no alert, no feedback, no reopen
   expect(await takeEvents()).toHaveLength(0);
   expect(await everyDoc('alerts')).toEqual([]);
   expect(await everyDoc('feedback')).toHaveLength(1);
+});
+
+describe('when the panel writes a document between the read and the commit of a page', () => {
+  let editedUser, otherUser;
+
+  beforeEach(async () => {
+    editedUser = await addStaff('finance', []);
+    otherUser = await addStaff('finance', []);
+    const batch = db.batch();
+    const commitBatch = batch.commit.bind(batch);
+    batch.commit = async () => {
+      await put('permissionMaps', {
+        id: editedUser.id,
+        permissions: [],
+        issuedAt: new Date(),
+        version: 4,
+      });
+      return commitBatch();
+    };
+    jest.spyOn(db, 'batch').mockReturnValueOnce(batch);
+    await backfill(db);
+  });
+
+  test("the panel's write is kept", async () => {
+    const { permissions } = await read('permissionMaps', editedUser.id);
+    expect(permissions).toEqual([]);
+  });
+
+  test('the rest of the page is written', async () => {
+    const { permissions } = await read('permissionMaps', otherUser.id);
+    expect(permissions).toEqual(ROLE_DEFAULTS.finance);
+  });
+});
+
+test("a backfilled user's role changes, delivered in reverse order, end at the last role's defaults", async () => {
+  const user = await addStaff('finance', []);
+  await backfill(db);
+  await takeEvents();
+  await amend('staffUsers', user, { role: 'support' });
+  const firstEvents = await takeEvents();
+  await amend('staffUsers', user, { role: 'moderator' });
+  const secondEvents = await takeEvents();
+
+  await deliver([...secondEvents, ...firstEvents]);
+
+  const { permissions } = await read('permissionMaps', user.id);
+  expect(permissions).toEqual(ROLE_DEFAULTS.moderator);
+});
+
+test("it lists each room of a branch's sessions once", async () => {
+  const { branch, group } = await addClass(1);
+  for (const room of ['101', '204', '101']) {
+    await addSession(group, { room });
+  }
+  await backfill(db);
+  const { derived } = await read('branches', branch.id);
+  expect(derived.rooms).toEqual(['101', '204']);
 });
 
 test('a dry run writes nothing and foretells the real one', async () => {

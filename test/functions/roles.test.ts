@@ -1,3 +1,4 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { ensurePermissionMap } from '../../functions/src/derive/permissionMap';
 import { ROLE_DEFAULTS, ROLES } from '../../src/domain/permissions';
 import { deliver, settle, takeEvents } from '../support/heldTriggers';
@@ -54,6 +55,18 @@ test('two role changes delivered backwards end at the last role', async () => {
   await settle();
   await deliver(late);
   expect((await mapOf(staff)).permissions).toEqual(ROLE_DEFAULTS.moderator);
+});
+
+test('a role change whose transaction expires fails the trigger, so that the platform retries it', async () => {
+  const staff = await hire('finance');
+  await amend('staffUsers', staff, { role: 'support' });
+  const error = Object.assign(
+    new Error('The referenced transaction has expired or is no longer valid.'),
+    { code: GrpcStatus.INVALID_ARGUMENT },
+  );
+  jest.spyOn(db, 'runTransaction').mockRejectedValueOnce(error);
+
+  await expect(deliver(await takeEvents())).rejects.toBe(error);
 });
 
 test('a deleted map comes back as the defaults, with a higher version', async () => {

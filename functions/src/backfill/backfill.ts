@@ -1,10 +1,11 @@
 import type { DocumentData, Firestore } from 'firebase-admin/firestore';
 import { DERIVATIONS, DERIVED_COLLECTIONS } from '../derive/derivations';
-import { refresh, review, type Review } from '../derive/refresh';
+import { createReconciler, type Reconciler } from '../derive/reconciler';
+import { commitChanges, refreshDocument } from '../derive/refresh';
 import { sourcesIn, type Sources } from '../derive/sources';
 import { pagesOf } from './pages';
-import { issueMap, reviewMap } from './permissionMaps';
-import { restoreRegister, reviewRecord, reviewRegister } from './registers';
+import { permissionMapReconciler, roleNoteReconciler } from './permissionMaps';
+import { attendanceValidator, registerReconciler } from './registers';
 
 export interface Progress {
   collection: string;
@@ -27,33 +28,60 @@ export interface BackfillReport {
 
 interface Stage {
   collection: string;
-  /** The collection to walk. */
-  from: string;
-  visit: (id: string, sources: Sources) => Promise<Review>;
+  /** The collection whose document ids are passed to `reconciler`. */
+  sourceCollection: string;
+  reconciler: Reconciler;
 }
 
-const stagesOf = (db: Firestore, dryRun: boolean): Stage[] => [
+const STAGES: Stage[] = [
   {
     collection: 'permissionMaps',
-    from: 'staffUsers',
-    visit: dryRun ? reviewMap : issueMap,
+    sourceCollection: 'staffUsers',
+    reconciler: permissionMapReconciler,
   },
-  { collection: 'attendance', from: 'attendance', visit: reviewRecord },
+  {
+    collection: 'serverNotes',
+    sourceCollection: 'staffUsers',
+    reconciler: roleNoteReconciler,
+  },
+  {
+    collection: 'attendance',
+    sourceCollection: 'attendance',
+    reconciler: attendanceValidator,
+  },
   {
     collection: 'registers',
-    from: 'sessions',
-    visit: (id, sources) =>
-      dryRun ? reviewRegister(id, sources) : restoreRegister(db, id, sources),
+    sourceCollection: 'sessions',
+    reconciler: registerReconciler,
   },
-  ...DERIVED_COLLECTIONS.map((collection): Stage => ({
+  ...DERIVED_COLLECTIONS.map(collection => ({
     collection,
-    from: DERIVATIONS[collection].from,
-    visit: (id, sources) =>
-      dryRun
-        ? review(collection, id, sources)
-        : refresh(db, collection, id, sources),
+    sourceCollection: DERIVATIONS[collection].from,
+    reconciler: createReconciler(collection),
   })),
 ];
+
+const comparePage = (reconciler: Reconciler, ids: string[], sources: Sources) =>
+  Promise.all(ids.map(id => reconciler.compareDocument(id, sources)));
+
+const refreshPage = async (
+  db: Firestore,
+  reconciler: Reconciler,
+  ids: string[],
+  sources: Sources,
+) => {
+  const comparisons = await comparePage(reconciler, ids, sources);
+  try {
+    await commitChanges(db, reconciler, comparisons);
+    return comparisons;
+  } catch {
+    // One failed precondition or exceeded size limit fails the whole batch, so write
+    // each document separately. A persistent error is thrown again by these writes.
+    return Promise.all(
+      ids.map(id => refreshDocument(db, reconciler, id, sources)),
+    );
+  }
+};
 
 /**
  * Completes a database that was filled while the triggers were not there. It
@@ -66,23 +94,25 @@ export const backfill = async (
   const report: BackfillReport = { totals: [], unusable: [] };
   const unwritten = new Map<string, DocumentData>();
 
-  for (const { collection, from, visit } of stagesOf(db, dryRun)) {
+  for (const { collection, sourceCollection, reconciler } of STAGES) {
     const total = { collection, checked: 0, changed: 0 };
-    for await (const page of pagesOf(db.collection(from), pageSize)) {
+    const pages = pagesOf(db.collection(sourceCollection), pageSize);
+    for await (const page of pages) {
       const sources = sourcesIn(db, { page, unwritten });
-      const reviews = await Promise.all(
-        page.map(({ id }) => visit(id, sources)),
-      );
-      for (const { target, wanted, differs, problem } of reviews) {
+      const ids = page.map(({ id }) => id);
+      const comparisons = dryRun
+        ? await comparePage(reconciler, ids, sources)
+        : await refreshPage(db, reconciler, ids, sources);
+      for (const { target, expected, needsWrite, problem } of comparisons) {
         const { path } = target.ref;
         if (problem) {
           report.unusable.push({ path, problem });
         }
         // Later stages read the registers and rosters of earlier ones.
-        if (dryRun && wanted && !target.exists) {
-          unwritten.set(path, wanted);
+        if (dryRun && expected && !target.exists) {
+          unwritten.set(path, expected);
         }
-        total.changed += Number(differs);
+        total.changed += Number(needsWrite);
       }
       total.checked += page.length;
       onProgress?.({ ...total });

@@ -1,34 +1,20 @@
-import {
-  getFirestore,
-  GrpcStatus,
-  type Transaction,
-} from 'firebase-admin/firestore';
-import { z } from 'zod';
+import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { isContention } from '../derive/statusCodes';
 import { refusal } from './refusal';
 
-/** How Firestore ends a transaction that lost its locks or waited too long for them. */
-const contention = z.union([
-  z.object({
-    code: z.literal([
-      GrpcStatus.ABORTED,
-      GrpcStatus.DEADLINE_EXCEEDED,
-      GrpcStatus.RESOURCE_EXHAUSTED,
-    ]),
-  }),
-  z.object({
-    code: z.literal(GrpcStatus.INVALID_ARGUMENT),
-    message: z.string().regex(/transaction/i),
-  }),
-]);
+/** Fewer than the SDK's default of 5, because the user is waiting for the response. */
+const MAX_ATTEMPTS = 3;
 
-/** Runs a transaction. One that still loses after the SDK's retries is refused as `busy`. */
+/** Runs `work` in a transaction. Throws the `busy` refusal if every attempt fails from contention. */
 export const transact = async <Result>(
   work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> => {
   try {
-    return await getFirestore().runTransaction(work);
+    return await getFirestore().runTransaction(work, {
+      maxAttempts: MAX_ATTEMPTS,
+    });
   } catch (error) {
-    throw contention.safeParse(error).success
+    throw isContention(error)
       ? refusal('busy', 'Others are changing this at the moment: try again')
       : error;
   }

@@ -4,7 +4,8 @@ import { warn } from 'firebase-functions/logger';
 import { touches, type Change } from './change';
 import { DEPENDENTS, type WatchedCollection } from './dependents';
 import { DERIVED_COLLECTIONS } from './derivations';
-import { refresh } from './refresh';
+import { createReconciler } from './reconciler';
+import { refreshDocument } from './refresh';
 import { isUsableSource } from './sourceDocs';
 import { sourcesIn } from './sources';
 
@@ -33,13 +34,14 @@ export const propagate = async (source: WatchedCollection, change: Change) => {
     ...(await affectedBy(source, change)),
   ];
   for (const collection of DERIVED_COLLECTIONS) {
+    const reconciler = createReconciler(collection);
     const sources = sourcesIn(db);
     const ids = affected
       .filter(entry => entry.collection === collection)
       .flatMap(entry => entry.ids);
     await Promise.all(
       uniq(ids).map(async id => {
-        const { problem } = await refresh(db, collection, id, sources);
+        const { problem } = await refreshDocument(db, reconciler, id, sources);
         if (problem) {
           warn(`Cannot use ${collection}/${id}: ${problem}`);
         }

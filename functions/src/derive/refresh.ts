@@ -1,93 +1,56 @@
-import {
-  FieldValue,
-  type DocumentData,
-  type DocumentSnapshot,
-  type Firestore,
-} from 'firebase-admin/firestore';
-import { isSame } from './change';
-import type { Derivation } from './derivation';
-import { DERIVATIONS, type DerivedCollection } from './derivations';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { Comparison, Reconciler } from './reconciler';
 import { sourcesIn, type Sources } from './sources';
-import { isConflict, isRejected } from './statusCodes';
-import { problemIn } from './unusable';
+import { isConflict, isInvalidRequest } from './statusCodes';
 import { untilUncontested } from './writes';
 
-export interface Review {
-  target: DocumentSnapshot;
-  wanted?: DocumentData;
-  differs: boolean;
-  /** Why the document cannot be used. */
-  problem?: string;
-}
-
-/** Compares what is stored for a document with what its sources now give. */
-export const review = async (
-  collection: DerivedCollection,
-  id: string,
-  sources: Sources,
-): Promise<Review> => {
-  const { yields, compute, objection } = DERIVATIONS[collection];
-  const target = await sources.snapshot(collection, id);
-  const found = yields === 'field' ? target.get('derived') : target.data();
-  try {
-    const wanted = await compute(id, sources);
-    const problem = wanted && objection?.(wanted);
-    return { target, wanted, differs: !isSame(found, wanted), problem };
-  } catch (error) {
-    return { target, differs: found !== undefined, problem: problemIn(error) };
-  }
-};
-
-/** Fails if the document is no longer as it was reviewed. */
-const store = ({ yields }: Derivation, { target, wanted }: Review) => {
-  const { ref, updateTime: lastUpdateTime } = target;
-  if (yields === 'field') {
-    const derived = wanted ?? FieldValue.delete();
-    return ref.update({ derived }, { lastUpdateTime });
-  }
-  if (!wanted) {
-    return ref.delete({ lastUpdateTime });
-  }
-  return target.exists
-    ? ref.update(wanted, { lastUpdateTime })
-    : ref.create(wanted);
-};
-
-const attempt = async (
-  collection: DerivedCollection,
-  id: string,
-  sources: Sources,
-): Promise<Review> => {
-  const result = await review(collection, id, sources);
-  try {
-    if (result.differs) {
-      await store(DERIVATIONS[collection], result);
-    }
-    return result;
-  } catch (error) {
-    if (isRejected(error)) {
-      return { ...result, differs: false, problem: error.message };
-    }
-    throw error;
+/** Commits every comparison with `needsWrite` in one atomic batch. */
+export const commitChanges = async (
+  db: Firestore,
+  reconciler: Reconciler,
+  comparisons: Comparison[],
+) => {
+  const changes = comparisons.filter(({ needsWrite }) => needsWrite);
+  if (changes.length > 0) {
+    const batch = db.batch();
+    changes.forEach(comparison => reconciler.addWrite?.(batch, comparison));
+    await batch.commit();
   }
 };
 
 /**
- * Brings a document in line with its current sources, writing only if it differs.
+ * Recomputes document `id` from its sources, and writes it only if it differs.
+ * After a write conflict it retries with fresh reads in place of `cachedSources`.
  *
- * No source is locked, so a roster of 400 holds nobody up. A source that changes
- * under us is caught all the same: our write fires the document's own trigger,
- * which comes back here, until a pass finds nothing to write.
+ * Sources are read without locks, so a roster of 400 students blocks no writer.
+ * A write computed from stale sources fires the document's own trigger, which
+ * calls this function again until there is nothing to write.
  */
-export const refresh = (
+export const refreshDocument = async (
   db: Firestore,
-  collection: DerivedCollection,
+  reconciler: Reconciler,
   id: string,
-  sources: Sources,
-): Promise<Review> =>
-  attempt(collection, id, sources).catch(error => {
+  cachedSources: Sources,
+): Promise<Comparison> => {
+  const compareAndCommit = async (sources: Sources) => {
+    const comparison = await reconciler.compareDocument(id, sources);
+    try {
+      await commitChanges(db, reconciler, [comparison]);
+      return comparison;
+    } catch (error) {
+      if (isInvalidRequest(error)) {
+        return { ...comparison, needsWrite: false, problem: error.message };
+      }
+      throw error;
+    }
+  };
+
+  try {
+    return await compareAndCommit(cachedSources);
+  } catch (error) {
     if (isConflict(error)) {
-      return untilUncontested(() => attempt(collection, id, sourcesIn(db)));
+      return untilUncontested(() => compareAndCommit(sourcesIn(db)));
     }
     throw error;
-  });
+  }
+};

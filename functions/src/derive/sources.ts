@@ -15,6 +15,8 @@ import {
 } from './sourceDocs';
 import { Unusable } from './unusable';
 
+const READ_BATCH_SIZE = 500;
+
 interface Options {
   /** Documents in id order. The children of them all are then read in one query. */
   page?: DocumentSnapshot[];
@@ -26,7 +28,7 @@ interface Options {
 export const sourcesIn = (db: Firestore, { page, unwritten }: Options = {}) => {
   const loader = new DataLoader<string, DocumentSnapshot>(
     paths => db.getAll(...paths.map(path => db.doc(path))),
-    { maxBatchSize: 500 },
+    { maxBatchSize: READ_BATCH_SIZE },
   );
   page?.forEach(doc => loader.prime(doc.ref.path, doc));
 
@@ -101,19 +103,26 @@ export const sourcesIn = (db: Firestore, { page, unwritten }: Options = {}) => {
       return docs.map(doc => parse(collection, doc)).filter(isNotNil);
     },
 
-    /** Skips from room to room along an index: one read a room, however many sessions. */
-    roomsUsedIn: async (branchId: string) => {
-      const first = db
+    /**
+     * The distinct rooms of a branch's sessions, by an index skip scan: one read
+     * per room, regardless of session count. With `page` set (the backfill), each
+     * query reads a full batch, to make fewer requests.
+     */
+    listRooms: async (branchId: string) => {
+      const query = db
         .collection('sessions')
         .where('branchId', '==', branchId)
         .select('room')
-        .limit(1);
-      const roomsAfter = async (last: string): Promise<string[]> => {
-        const { docs } = await first.where('room', '>', last).get();
-        const room: string | undefined = docs[0]?.get('room');
-        return room ? [room, ...(await roomsAfter(room))] : [];
-      };
-      return roomsAfter('');
+        .limit(page ? READ_BATCH_SIZE : 1);
+      const rooms: string[] = [];
+      while (true) {
+        const lastRoom = rooms.at(-1) ?? '';
+        const { docs } = await query.where('room', '>', lastRoom).get();
+        if (docs.length === 0) {
+          return uniq(rooms);
+        }
+        rooms.push(...docs.map(doc => doc.get('room')));
+      }
     },
   };
 };

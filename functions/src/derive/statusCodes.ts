@@ -16,7 +16,25 @@ export const isConflict = hasCode(
   GrpcStatus.ABORTED,
 );
 
-/** Firestore will never take this write: the document would be too large, say. */
-export const isRejected = hasCode(GrpcStatus.INVALID_ARGUMENT);
+const isInvalidArgument = hasCode(GrpcStatus.INVALID_ARGUMENT);
+
+/** Firestore reports an expired or closed transaction as INVALID_ARGUMENT, but a retry can succeed. */
+const isExpiredTransaction = (error: unknown) =>
+  isInvalidArgument(error) &&
+  /transaction.*(expired|invalid|closed)/i.test(error.message);
+
+/** A request that no retry can fix, such as a write that exceeds the document size limit. */
+export const isInvalidRequest = (error: unknown): error is Error =>
+  isInvalidArgument(error) && !isExpiredTransaction(error);
+
+const isLockFailure = hasCode(
+  GrpcStatus.ABORTED,
+  GrpcStatus.DEADLINE_EXCEEDED,
+  GrpcStatus.RESOURCE_EXHAUSTED,
+);
+
+/** A transaction lost its locks or timed out waiting for them. */
+export const isContention = (error: unknown) =>
+  isLockFailure(error) || isExpiredTransaction(error);
 
 export const isDuplicate = hasCode(GrpcStatus.ALREADY_EXISTS);

@@ -12,12 +12,10 @@ export const untilUncontested = <Result>(
     shouldRetry: isConflict,
   });
 
-export const ignoreDuplicate = (error: unknown) => {
-  if (!isDuplicate(error)) {
-    throw error;
-  }
-};
-
 /** Creates a document with a fixed id, and leaves it alone if it is there. */
 export const createOnce = (ref: DocumentReference, data: DocumentData) =>
-  ref.create(data).catch(ignoreDuplicate);
+  ref.create(data).catch(error => {
+    if (!isDuplicate(error)) {
+      throw error;
+    }
+  });

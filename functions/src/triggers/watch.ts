@@ -8,14 +8,14 @@ import { z } from 'zod';
 import type { Change } from '../derive/change';
 import type { WatchedCollection } from '../derive/dependents';
 import { propagate } from '../derive/propagate';
-import { isRejected } from '../derive/statusCodes';
+import { isInvalidRequest } from '../derive/statusCodes';
 
 /** A side effect of a write. It must bear being run late, twice and out of order. */
 type Reaction = (change: Change) => Promise<void>;
 
 /** The platform retries what is thrown, which would never help bad data. */
 const throwUnlessBadData = (path: string) => (error: unknown) => {
-  if (!(error instanceof z.ZodError) && !isRejected(error)) {
+  if (!(error instanceof z.ZodError) && !isInvalidRequest(error)) {
     throw error;
   }
   logError(`Gave up on ${path}: ${error.message}`);

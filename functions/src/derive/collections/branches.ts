@@ -12,7 +12,7 @@ export const knownRooms = (derived: unknown): string[] =>
 export const branches = derivedField('branches', {
   schema: branchDoc,
   gather: async ({ id }, sources, previous) => ({
-    used: await sources.roomsUsedIn(id),
+    used: await sources.listRooms(id),
     known: knownRooms(previous),
   }),
   // A room stays known when its only session moves out, so that it can move back.
