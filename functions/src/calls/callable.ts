@@ -1,3 +1,5 @@
+import { toUSVString } from 'node:util';
+import { isPlainObject, mapValues } from 'es-toolkit';
 import { onCall } from 'firebase-functions/https';
 import { defineInt } from 'firebase-functions/params';
 import { z } from 'zod';
@@ -14,6 +16,14 @@ import { refusal } from './refusal';
 /** The CLI asks for any parameter that no `.env` file names, so `functions/.env` names this one. */
 const warmInstances = defineInt('WARM_INSTANCES', { default: 0 });
 
+/** Replaces lone surrogates in the string values of `data` with U+FFFD: Firestore stores only valid UTF-8. */
+const replaceLoneSurrogates = (data: unknown) =>
+  isPlainObject(data)
+    ? mapValues(data, (value: unknown) =>
+        typeof value === 'string' ? toUSVString(value) : value,
+      )
+    : data;
+
 /** A function that answers only staff who hold its permission and send what it takes. */
 export const callable = <Name extends CallName>(
   name: Name,
@@ -28,7 +38,7 @@ export const callable = <Name extends CallName>(
     if (permission) {
       demandPermission(caller, permission);
     }
-    const input = takes.safeParse(data ?? {});
+    const input = takes.safeParse(replaceLoneSurrogates(data ?? {}));
     if (!input.success) {
       throw refusal('bad-input', faultsOf(input.error));
     }
