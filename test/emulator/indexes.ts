@@ -1,4 +1,5 @@
 /** The emulator answers any query; production refuses one that has no index. */
+import { PROJECT } from '../../dev/addresses';
 import declared from '../../firestore.indexes.json';
 
 interface Field {
@@ -72,7 +73,7 @@ const usedIndexes = async (host: string, project: string): Promise<Index[]> => {
 /** The indexes that a project's queries have needed so far, and that firestore.indexes.json lacks. */
 export const missingIndexes = async (
   firestoreHost: string,
-  project = 'demo-bugun',
+  project = PROJECT,
 ): Promise<string[]> => {
   const present = declared.indexes.map(withDocumentId).map(inWords);
   return (await usedIndexes(firestoreHost, project))

@@ -1,6 +1,7 @@
 /** `npm run test:mutate-rules`: changes each condition in turn, and lists the changes that no check notices. */
 import { AssertionError } from 'node:assert';
 import { sortBy } from 'es-toolkit';
+import { runScript } from '../../dev/script';
 import { startEmulators } from '../emulator/emulators';
 import { CHECKS } from './checks';
 import { mutantsOf } from './mutants';
@@ -55,16 +56,8 @@ const hunt = async sandbox => {
   return survivors;
 };
 
-const main = async () => {
-  const emulators = await startEmulators({ only: ['firestore'] });
-  Object.assign(process.env, emulators.env);
-  try {
-    const sandbox = await openSandbox();
-    const survivors = await hunt(sandbox).finally(sandbox.close);
-    process.exitCode = survivors.length > 0 ? 1 : 0;
-  } finally {
-    await emulators.stop();
-  }
-};
-
-void main();
+runScript(async () => {
+  await startEmulators({ only: ['firestore'] });
+  const survivors = await hunt(await openSandbox());
+  process.exitCode = survivors.length > 0 ? 1 : 0;
+});
