@@ -1,11 +1,15 @@
+import { range } from 'es-toolkit';
 import { LIMITS } from '../../src/domain/limits';
 import { DAY } from '../../src/domain/time';
 import { logged, settle, takeEvents } from '../support/heldTriggers';
 import {
   addBooking,
+  addBranch,
   addClass,
+  addGroup,
   addSession,
   addStudent,
+  db,
   put,
   read,
 } from '../support/panel';
@@ -128,7 +132,16 @@ test("a session's new mentor gets its roster", async () => {
 });
 
 test('a roster past the limit is reported, and loses nobody', async () => {
-  const { group } = await addClass(LIMITS.rosterSize + 1);
+  const branch = await addBranch();
+  const studentRefs = range(LIMITS.rosterSize + 1).map(() =>
+    db.collection('students').doc(),
+  );
+  const batch = db.batch();
+  studentRefs.forEach(ref =>
+    batch.set(ref, { fullName: 'Malika', phone: '', branchId: branch.id }),
+  );
+  await batch.commit();
+  const group = await addGroup(branch, { id: 'mentor' }, studentRefs);
   await takeEvents();
   const session = await addSession(group);
   await settle();

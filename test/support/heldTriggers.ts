@@ -8,6 +8,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import * as triggers from '../../functions/src/triggers';
+import { missingIndexes } from '../emulator/indexes';
 
 jest.mock('firebase-functions/logger', () => ({
   warn: jest.fn(),
@@ -72,10 +73,13 @@ export const logged = () =>
   [...logger.warn.mock.calls, ...logger.error.mock.calls].join('\n');
 
 afterEach(async () => {
+  const host = process.env.FIRESTORE_EMULATOR_HOST;
+  const undeclaredIndexes = await missingIndexes(host, projectId);
   await fetch(
-    `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
+    `http://${host}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
     { method: 'DELETE' },
   );
   seen = new Map();
   jest.clearAllMocks();
+  expect(undeclaredIndexes).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { retry } from 'es-toolkit';
 import { callerFor } from './callers';
 import { addStaff } from './panel';
 
@@ -9,17 +10,12 @@ export const outcomeOf = call =>
     ({ code, details, message }) => `${code}: ${details?.reason ?? message}`,
   );
 
-/** Tries again while the server says that it is busy, as a person would. */
-const insisting = async (call, tries = 5) => {
-  try {
-    return await call();
-  } catch (error) {
-    if (error.details?.reason !== 'busy' || tries === 1) {
-      throw error;
-    }
-    return insisting(call, tries - 1);
-  }
-};
+/** Runs `call` again after each `busy` refusal, up to 5 attempts in total. */
+export const retryWhileBusy = call =>
+  retry(call, {
+    retries: 4,
+    shouldRetry: error => error.details?.reason === 'busy',
+  });
 
 /** A new staff member, signed in. `decide` makes up an operation id unless given one. */
 export const addCaller = async (...staff) => {
@@ -27,7 +23,7 @@ export const addCaller = async (...staff) => {
   const call = await callerFor(user);
   const decide = (name, { id }, input) => {
     const request = { id, operationId: randomUUID(), ...input };
-    return insisting(() => call(name, request));
+    return retryWhileBusy(() => call(name, request));
   };
   return { ...user, call, decide };
 };

@@ -25,6 +25,23 @@ export const everyDoc = async collection =>
     id: doc.id,
   }));
 
+/** The rows that `selection` matches, read by queries that share no code with `boardCounts`. */
+export const queryRows = async selection => {
+  const rows = [];
+  for (const clauses of selection.anyOf) {
+    let query = db.collection(selection.collection);
+    for (const clause of clauses) {
+      query = query.where(...clause);
+    }
+    for (const field of selection.orderBy) {
+      query = query.orderBy(field, selection.direction);
+    }
+    const { docs } = await query.get();
+    rows.push(...docs.map(doc => ({ ...doc.data(), id: doc.id })));
+  }
+  return rows.map(row => ROW_SCHEMAS[selection.collection].parse(row));
+};
+
 /** `marks` are in the order of `students`; the rest are present. */
 export const addRegister = (session, students, marks = []) =>
   put('registers', {
