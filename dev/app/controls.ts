@@ -8,6 +8,9 @@ export interface Switches {
   push: PushPermission | 'none';
 }
 
+/** The performance mark set after the modules are evaluated and before the first render. */
+export const CODE_LOADED_MARK = 'code-loaded';
+
 export interface Login {
   email: string;
   password: string;

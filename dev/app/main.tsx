@@ -4,7 +4,13 @@ import { browserSecrets } from '../standIns/browserSecrets';
 import { emulatorSettings } from '../standIns/emulatorSettings';
 import { createLocalPush } from '../standIns/localPush';
 import { setAirplane } from './airplane';
-import { appAddress, pushTokenOf, readAddress, type Command } from './controls';
+import {
+  appAddress,
+  CODE_LOADED_MARK,
+  pushTokenOf,
+  readAddress,
+  type Command,
+} from './controls';
 import { signIn } from './signIn';
 
 const { href, hostname, origin } = window.location;
@@ -55,6 +61,7 @@ if (login) {
 // A phone has its icons from the start, whatever the signal.
 await document.fonts.load('1em MaterialDesignIcons');
 
+performance.mark(CODE_LOADED_MARK);
 createRoot(document.getElementById('root')!).render(
   <App
     firebase={firebase}

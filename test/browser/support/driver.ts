@@ -1,22 +1,26 @@
-import { expect } from '@playwright/test';
-import { en } from '../../../src/i18n/en';
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { Login } from '../../../dev/app/controls';
+import type { Exchange } from '../../../dev/server/relay';
+import { en, type Wording } from '../../../src/i18n/en';
+
+type TextMatch = string | RegExp;
 
 /** Locators and user actions for the app in `page`. `strings` is the translation that it displays. */
-export const createDriver = (page, strings = en) => {
+export const createDriver = (page: Page, strings: Wording = en) => {
   // Screens under the top of the navigation stack stay in the DOM.
-  const filterToActiveScreen = locator =>
+  const filterToActiveScreen = (locator: Locator) =>
     locator
       .filter({ visible: true })
       .and(page.locator(':not([aria-hidden=true] *)'));
-  const getControl = (role, name) =>
+  const getControl = (role: 'button' | 'radio' | 'textbox', name: TextMatch) =>
     page.getByRole(role, { name, exact: true });
   const rows = filterToActiveScreen(page.getByTestId('row'));
-  const getRow = text => rows.filter({ hasText: text });
-  const getTile = queueName => page.getByTestId(`tile-${queueName}`);
+  const getRow = (text: TextMatch) => rows.filter({ hasText: text });
+  const getTile = (queueName: string) => page.getByTestId(`tile-${queueName}`);
 
-  const openTab = name => page.getByRole('tab', { name }).tap();
+  const openTab = (name: TextMatch) => page.getByRole('tab', { name }).tap();
 
-  const submitSignInForm = async ({ email, password }) => {
+  const submitSignInForm = async ({ email, password }: Login) => {
     await getControl('textbox', strings.signIn.email).fill(email);
     await getControl('textbox', strings.signIn.password).fill(password);
     await getControl('button', strings.signIn.submit).tap();
@@ -29,24 +33,26 @@ export const createDriver = (page, strings = en) => {
     sheet: page.getByRole('dialog'),
     getRow,
     getTile,
-    getTileCount: queueName => getTile(queueName).getByTestId('count'),
-    getText: text =>
+    getTileCount: (queueName: string) =>
+      getTile(queueName).getByTestId('count'),
+    getText: (text: TextMatch) =>
       filterToActiveScreen(page.getByText(text, { exact: true })),
-    getButton: name => getControl('button', name),
-    getRadio: name => getControl('radio', name),
-    getField: name => getControl('textbox', name),
+    getButton: (name: TextMatch) => getControl('button', name),
+    getRadio: (name: TextMatch) => getControl('radio', name),
+    getField: (name: TextMatch) => getControl('textbox', name),
 
-    tapButton: name => getControl('button', name).tap(),
-    tapSheetButton: name =>
+    tapButton: (name: TextMatch) => getControl('button', name).tap(),
+    tapSheetButton: (name: TextMatch) =>
       page.getByRole('dialog').getByRole('button', { name, exact: true }).tap(),
-    selectRadio: name => getControl('radio', name).tap(),
-    openTile: queueName => getTile(queueName).tap(),
-    openRow: text => getRow(text).getByRole('button').first().tap(),
+    selectRadio: (name: TextMatch) => getControl('radio', name).tap(),
+    openTile: (queueName: string) => getTile(queueName).tap(),
+    openRow: (text: TextMatch) =>
+      getRow(text).getByRole('button').first().tap(),
     openTab,
     goBack: () => getControl('button', strings.common.back).tap(),
 
     submitSignInForm,
-    signIn: async login => {
+    signIn: async (login: Login) => {
       await submitSignInForm(login);
       await page.getByTestId('board').waitFor();
     },
@@ -58,7 +64,11 @@ export const createDriver = (page, strings = en) => {
 };
 
 /** Waits until a device cache entry for `collection` contains `text`. */
-export const waitUntilCached = (phone, collection, text) =>
+export const waitUntilCached = (
+  phone: { readStorage(): Promise<Record<string, string>> },
+  collection: string,
+  text: string,
+) =>
   expect
     .poll(async () =>
       Object.entries(await phone.readStorage()).some(
@@ -69,15 +79,21 @@ export const waitUntilCached = (phone, collection, text) =>
     .toBe(true);
 
 /** The phone's requests whose path or body contains `text`. */
-export const findRequests = (phone, text) =>
+export const findRequests = (phone: { exchanges: Exchange[] }, text: string) =>
   phone.exchanges.filter(
     ({ path, requestBody }) =>
       path.includes(text) || requestBody.includes(text),
   );
 
 /** Waits until no request is in flight and the DOM has stopped changing. */
-export const waitUntilIdle = async ({ page, exchanges }) => {
-  let previousSnapshot;
+export const waitUntilIdle = async ({
+  page,
+  exchanges,
+}: {
+  page: Page;
+  exchanges: Exchange[];
+}) => {
+  let previousSnapshot: string | undefined;
   const checkIdle = async () => {
     const snapshot =
       exchanges.length + (await page.locator('body').innerHTML());

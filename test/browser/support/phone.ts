@@ -11,14 +11,14 @@ import { serve } from '../../../dev/server/serve';
 import type { Signal } from '../../../dev/server/signals';
 import type { PushPermission } from '../../../dev/standIns/localPush';
 import { webBuildFolder } from '../../../dev/webBuild';
-import { en } from '../../../src/i18n/en';
+import { en, type Wording } from '../../../src/i18n/en';
 import { ru } from '../../../src/i18n/ru';
 import { uz } from '../../../src/i18n/uz';
 import type { PushMessage } from '../../../src/notifications/PushChannel';
 import { runningEmulators } from '../../emulator/environment';
 import { createDriver, waitUntilIdle } from './driver';
 
-const TRANSLATIONS = { en, ru, uz };
+const TRANSLATIONS: Record<string, Wording> = { en, ru, uz };
 /** `pauseAt` rejects a time that has already passed in the page. */
 const PAUSE_MARGIN_MS = 5000;
 const CLOCK_STEP_COUNT = 10;
