@@ -1,6 +1,11 @@
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  StatusBar,
+  StyleSheet,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -9,6 +14,7 @@ import {
 } from 'react-native-safe-area-context';
 import type { Account } from './src/access/account';
 import { launch, type Surroundings } from './src/access/launch';
+import { useToastAnnouncements } from './src/components/Toasts';
 import { AccountContext } from './src/hooks/useDesk';
 import { Entrance } from './src/navigation/Entrance';
 import { CrashScreen } from './src/screens/account/CrashScreen';
@@ -16,6 +22,7 @@ import { colors } from './src/utils/theme';
 
 const App = ({ firebase, secrets, push }: Surroundings) => {
   const [account, setAccount] = useState<Account | null>(null);
+  useToastAnnouncements();
 
   useEffect(() => {
     void launch({ firebase, secrets, push }).then(setAccount);
@@ -26,7 +33,12 @@ const App = ({ firebase, secrets, push }: Surroundings) => {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="dark-content" />
         <SafeAreaView style={styles.fill} role="main">
-          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <KeyboardAvoidingView
+            // Android resizes the root view natively; see MainActivity.kt.
+            enabled={Platform.OS === 'ios'}
+            behavior="padding"
+            style={styles.fill}
+          >
             <ErrorBoundary FallbackComponent={CrashScreen}>
               <AccountContext value={account}>
                 {account && <Entrance />}

@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -15,6 +16,7 @@ import { create } from 'zustand';
 import { colors, radius, space } from '../utils/theme';
 import { Toasts } from './Toasts';
 import { Txt } from './Txt';
+import { useKeyboardVisible } from './useKeyboardVisible';
 
 /** A sheet covers the screen, so while one is open it shows the toasts. */
 export const useOpenSheets = create(() => 0);
@@ -40,6 +42,7 @@ export const Sheet = ({
 }: Props) => {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const isKeyboardVisible = useKeyboardVisible();
   const duration = useReducedMotion() ? 1 : 180;
 
   useEffect(() => {
@@ -67,6 +70,8 @@ export const Sheet = ({
       style={styles.modal}
     >
       <KeyboardAvoidingView
+        // On edge-to-edge Android, the hide event leaves a padding equal to the system bars' height.
+        enabled={Platform.OS === 'ios' || isKeyboardVisible}
         behavior="padding"
         style={[styles.frame, { paddingTop: insets.top + space.xl }]}
       >

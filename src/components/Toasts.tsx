@@ -1,19 +1,28 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { SECOND } from '../domain/time';
 import { colors, radius, space } from '../utils/theme';
-import { currentToast, say } from '../utils/toasts';
+import { currentToast, say, type Toast } from '../utils/toasts';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
-import { useAnnounce } from './useAnnounce';
+
+const announceToast = (toast: Toast | null) => {
+  if (toast) {
+    const text = [toast.title, toast.detail].join(' ').trim();
+    AccessibilityInfo.announceForAccessibility(text);
+  }
+};
+
+/** Announces each toast once, however many screens render it. Call it once, at the root. */
+export const useToastAnnouncements = (): void =>
+  useEffect(() => currentToast.subscribe(announceToast), []);
 
 /** Renders the current toast above this element. A tap dismisses it, so it never reaches a covered control. */
 export const Toasts = () => {
   const toast = useStore(currentToast);
-  useAnnounce(toast && [toast.title, toast.detail].join(' ').trim());
 
   useEffect(() => {
     if (toast) {

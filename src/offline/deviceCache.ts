@@ -23,6 +23,8 @@ const STORED = [
 
 /** In characters: under 2 MB even at two bytes each. */
 const MOST_STORED = 900_000;
+/** AsyncStorage binds one SQL variable per key, and SQLite before Android 12 allows 999 per statement. */
+const MAX_ENTRY_COUNT = 500;
 /** Counted back from the newest entry, so that days with no signal evict nothing. */
 const LONGEST_UNUSED = 2 * DAY;
 
@@ -81,9 +83,11 @@ export const openDeviceCache = async (shelf: Shelf, client: QueryClient) => {
     );
     const oldest = (entries[0]?.updatedAt ?? 0) - LONGEST_UNUSED;
     let total = 0;
-    const surplus = entries.filter(({ name, size, updatedAt }) => {
+    const surplus = entries.filter(({ name, size, updatedAt }, index) => {
       const fits =
-        updatedAt >= oldest && total + size + name.length <= MOST_STORED;
+        index < MAX_ENTRY_COUNT &&
+        updatedAt >= oldest &&
+        total + size + name.length <= MOST_STORED;
       total += fits ? size + name.length : 0;
       return !fits;
     });

@@ -1,7 +1,7 @@
 import { omit, pick } from 'es-toolkit';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type TextInput } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Dock } from '../../components/Dock';
@@ -50,6 +50,14 @@ export const FeedbackForm = ({ subtitle, subject, marks, entry }: Props) => {
   const [listProps, scrollTo] = useScrollToRow<Pupil>();
   const [draft, changeDraft] = useDraft('feedback', subject.sessionId);
   const [tried, setTried] = useState(false);
+  const commentInput = useRef<TextInput>(null);
+
+  // The list shrinks when the keyboard opens, and iOS does not scroll to a focused multiline input.
+  const scrollToFocusedComment = () => {
+    if (commentInput.current?.isFocused()) {
+      listProps.ref.current?.scrollToEnd();
+    }
+  };
 
   const change = useCallback(
     (next: (ratings: Ratings) => Partial<Answers>) =>
@@ -125,6 +133,7 @@ export const FeedbackForm = ({ subtitle, subject, marks, entry }: Props) => {
         {...useScrollProps()}
         {...listProps}
         data={students}
+        onLayout={scrollToFocusedComment}
         // On Android, clipping takes the focus from the comment as the keyboard opens.
         removeClippedSubviews={false}
         initialNumToRender={6}
@@ -157,6 +166,7 @@ export const FeedbackForm = ({ subtitle, subject, marks, entry }: Props) => {
         ListFooterComponent={
           <Card>
             <Field
+              ref={commentInput}
               multiline
               label={t('feedback.comment')}
               placeholder={t('feedback.commentHint')}
