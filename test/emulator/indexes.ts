@@ -24,7 +24,7 @@ const DOCUMENT_ID = '__name__';
  * fields that are only ever matched: ids, states, flags and a roster's day.
  */
 const NEVER_SORTED =
-  /(Id|Ids|By)$|^(status|kind|role|read|day|permissions|derived\.cancelled)$/;
+  /(Id|Ids|By)$|^(status|kind|role|read|day|permissions|derived\.(cancelled|searchKeys\..+))$/;
 
 const isExempt = (collectionGroup: string, { fieldPath }: Field) =>
   declared.fieldOverrides.some(

@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit';
-import { getFirestore } from 'firebase-admin/firestore';
+import { FieldPath, getFirestore } from 'firebase-admin/firestore';
 import { studentDoc } from '../../../src/domain/documents';
 import { LIMITS } from '../../../src/domain/limits';
 import {
@@ -10,15 +10,18 @@ import {
 import { callable } from './callable';
 import { usableRows } from './stored';
 
-const holdersOf = async ({ key, limit }: Lookup, branchIds: string[]) => {
+const findStudentsByKey = async (
+  { key, limit }: Lookup,
+  branchIds: string[],
+) => {
   const { docs } = await getFirestore()
     .collection('students')
     .where('branchId', 'in', branchIds)
-    .where('derived.searchKeys', 'array-contains', key)
+    .where(new FieldPath('derived', 'searchKeys', key), '==', true)
     .select(...Object.keys(studentDoc.shape))
     .limit(limit)
     .get();
-  return { docs, cutShort: docs.length === limit };
+  return { docs, isTruncated: docs.length === limit };
 };
 
 export const searchStudents = callable(
@@ -26,7 +29,7 @@ export const searchStudents = callable(
   async ({ query }, { branchIds }) => {
     const lookups = branchIds.length > 0 ? lookupsFor(query) : [];
     const pages = await Promise.all(
-      lookups.map(lookup => holdersOf(lookup, branchIds)),
+      lookups.map(lookup => findStudentsByKey(lookup, branchIds)),
     );
     const candidates = uniqBy(
       pages.flatMap(page => page.docs),
@@ -37,7 +40,7 @@ export const searchStudents = callable(
       students: matches.slice(0, LIMITS.searchResults),
       more:
         matches.length > LIMITS.searchResults ||
-        pages.some(page => page.cutShort),
+        pages.some(page => page.isTruncated),
     };
   },
 );

@@ -5,5 +5,11 @@ import { derivedField } from '../derivation';
 export const students = derivedField('students', {
   schema: studentDoc,
   gather: async () => ({}),
-  derive: student => ({ searchKeys: searchKeysOf(student) }),
+  // A map, not an array: an equality filter needs no composite index, and the
+  // emulator evaluates it far faster than `array-contains`.
+  derive: student => ({
+    searchKeys: Object.fromEntries(
+      searchKeysOf(student).map(key => [key, true]),
+    ),
+  }),
 });
