@@ -26,6 +26,8 @@ export interface Exchange {
   /** On the wire: headers, and the body as compressed. */
   bytesUp: number;
   bytesDown: number;
+  /** The part of `bytesUp` and `bytesDown` that is headers. */
+  headerBytes: number;
   /** True after the response has finished or the connection has closed. */
   isClosed: boolean;
   /** When the emulator received the request and when it responded. */
@@ -120,6 +122,7 @@ export const createRelay = (
     const { method = 'GET', url: path = '/', socket } = request;
     const signal = current;
     const body = await buffer(request);
+    const bytesUp = wireSize(`${method} ${path}`, request.headers, body);
     const exchange: Exchange = {
       service,
       method,
@@ -127,7 +130,8 @@ export const createRelay = (
       signal,
       startedAt: Date.now(),
       requestBody: String(body),
-      bytesUp: wireSize(`${method} ${path}`, request.headers, body),
+      bytesUp,
+      headerBytes: bytesUp - body.length,
       bytesDown: 0,
       isClosed: false,
     };
@@ -163,6 +167,7 @@ export const createRelay = (
       status: answer.status,
       responseBody: answer.body,
       bytesDown,
+      headerBytes: exchange.headerBytes + bytesDown - packed.length,
       endedAt: Date.now(),
     });
     return response.writeHead(answer.status, headers).end(packed);

@@ -9,8 +9,8 @@ import { rowsOf } from '../offline/knownRows';
 import { listQuery } from '../offline/queries';
 import { useAccess, useAccount, useDesk } from './useDesk';
 
-/** Leaves a weak signal time to bring the news within half a minute. */
-const CHECK_EVERY = 24 * SECOND;
+/** Leaves three seconds for the follow-up requests, so new work shows within 30. */
+const POLL_INTERVAL = 27 * SECOND;
 
 /** The unread alerts that the phone knows of. It asks the server nothing. */
 export const useUnread = () => {
@@ -45,7 +45,7 @@ export const useArrivals = (onPushTapped: (message: PushMessage) => void) => {
   const { data, refetch } = useQuery({
     queryKey: ['inbox', 'check'],
     queryFn: () => checkInbox(client, access.getState()),
-    refetchInterval: CHECK_EVERY,
+    refetchInterval: POLL_INTERVAL,
     staleTime: 0,
     retry: false,
   });

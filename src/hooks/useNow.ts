@@ -3,23 +3,43 @@ import { useSyncExternalStore } from 'react';
 import { MINUTE } from '../domain/time';
 import { clockOffset, serverNow } from '../utils/clock';
 
-const thisMinute = () => Math.floor(serverNow() / MINUTE) * MINUTE;
+const getCurrentMinute = () => Math.floor(serverNow() / MINUTE) * MINUTE;
 
-const subscribe = (onChange: () => void) => {
-  let timer: ReturnType<typeof setTimeout>;
-  const tick = () => {
+const listeners = new Set<() => void>();
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+/** One timer serves every subscriber, and runs only while there is one. */
+const resetTimer = () => {
+  if (timer !== undefined) {
     clearTimeout(timer);
-    timer = setTimeout(tick, thisMinute() + MINUTE - serverNow());
-    onChange();
+  }
+  timer =
+    listeners.size > 0
+      ? setTimeout(notifyListeners, getCurrentMinute() + MINUTE - serverNow())
+      : undefined;
+};
+
+const notifyListeners = () => {
+  resetTimer();
+  listeners.forEach(listener => listener());
+};
+
+clockOffset.subscribe(notifyListeners);
+focusManager.subscribe(notifyListeners);
+
+const subscribe = (listener: () => void) => {
+  listeners.add(listener);
+  if (listeners.size === 1) {
+    resetTimer();
+  }
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) {
+      resetTimer();
+    }
   };
-  const stops = [
-    clockOffset.subscribe(tick),
-    focusManager.subscribe(tick),
-    () => clearTimeout(timer),
-  ];
-  tick();
-  return () => stops.forEach(stop => stop());
 };
 
 /** The server's time, to the minute. */
-export const useNow = (): number => useSyncExternalStore(subscribe, thisMinute);
+export const useNow = (): number =>
+  useSyncExternalStore(subscribe, getCurrentMinute);

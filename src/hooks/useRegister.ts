@@ -4,15 +4,22 @@ import { useSavedWork } from './useOutbox';
 import { useRow } from './useRow';
 
 /** A session with its roster and its latest marks, from the server or from this phone. */
-export const useRegister = (sessionId: string, enabled = true) => {
-  const session = useRow('sessions', sessionId, { enabled });
-  const roster = useRow('rosters', sessionId, { enabled });
-  const register = useRow('registers', sessionId, { enabled });
+export const useRegister = (
+  sessionId: string,
+  options?: { enabled: boolean; reloadOnMount: boolean },
+) => {
+  const session = useRow('sessions', sessionId, options);
+  const roster = useRow('rosters', sessionId, options);
+  // The session's summary says whether a register exists, so an untaken one needs no read.
+  const summary = session.row?.derived.attendance;
+  const register = useRow('registers', sessionId, {
+    ...options,
+    enabled: !!summary,
+  });
   const entry = useSavedWork()('register', sessionId);
 
-  const summary = session.row?.derived.attendance;
   const marks = marksAhead(entry, register.row) ?? register.row?.marks ?? null;
-  // The session says whether there is a register, so an untaken one needs no read.
+
   const unread = !!summary && !marks;
 
   return {

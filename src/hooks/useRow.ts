@@ -15,7 +15,7 @@ import { useLoadState } from './useLoadState';
 export const useRow = <C extends Collection>(
   collection: C,
   id: string,
-  { enabled = true, every = STALE_AFTER } = {},
+  { enabled = true, refetchInterval = STALE_AFTER, reloadOnMount = true } = {},
 ) => {
   const { client, recheckAccess } = useDesk();
   const query = useQuery({
@@ -34,8 +34,8 @@ export const useRow = <C extends Collection>(
       return { row, savedAt: serverNow() };
     },
     enabled,
-    refetchOnMount: 'always',
-    refetchInterval: every,
+    staleTime: reloadOnMount ? 0 : STALE_AFTER,
+    refetchInterval,
     // The row is read from the whole cache, not from this query's result.
     notifyOnChangeProps: 'all',
   });

@@ -78,7 +78,7 @@ export const ru: Wording = {
   },
   status: {
     pending: 'Ожидает',
-    verified: 'Подтверждена',
+    verified: 'Подтверждено',
     rejected: 'Отклонено',
     open: 'Открыто',
     approved: 'Одобрено',
@@ -235,7 +235,7 @@ export const ru: Wording = {
     dueIn: 'Ещё {{span}}',
     overdue: 'Просрочен',
     rateRest: 'Оценить всех, у кого нет оценки',
-    optional: 'Оценка не нужна',
+    optional: 'Оценка необязательна',
     rateAnyway: 'Всё равно оценить',
     notRated: 'Без оценки',
     unrated_one: '{{count}} ученик без оценки',

@@ -321,7 +321,7 @@ export const uz: Wording = {
     from: 'Toʻlovchi: {{name}}',
     confirm: 'Tasdiqlash',
     confirmed: 'Toʻlov tasdiqlandi',
-    flag: 'Belgilash',
+    flag: 'Shubhali',
     flagged: 'Toʻlov shubhali deb belgilandi',
     whyFlag: 'Toʻlov nega shubhali?',
     reasons: ['Pul tushmagan', 'Summa notoʻgʻri', 'Takroriy'],
@@ -350,7 +350,7 @@ export const uz: Wording = {
     title: 'Bildirishnomalar',
     bellUnread: 'Bildirishnomalar, {{n}} ta oʻqilmagan',
     unread: 'Yangi',
-    readAll: 'Hammasi oʻqildi',
+    readAll: 'Hammasini oʻqilgan deb belgilash',
     kind: {
       booking: 'Yangi bron',
       moderation: 'Moderatsiyada yangi ish',

@@ -12,7 +12,7 @@ import {
   ticketsIn,
   untakenSessions,
 } from '../domain/lists';
-import { queuesOf, waitingIn } from '../domain/queues';
+import { QUEUES, queuesOf, waitingIn, type QueueName } from '../domain/queues';
 import type { Collection } from '../domain/rows';
 import type { Selection } from '../domain/selection';
 import { HOUR, MINUTE, nextMidnight } from '../domain/time';
@@ -29,8 +29,8 @@ import {
 
 /** Few enough that a request of the user's own never queues behind them. */
 const AT_ONCE = 3;
-/** What is not one tap from the Board is renewed less often; it is read again when opened. */
-const SECOND_TAP = 30 * MINUTE;
+/** For every list but the shared queues, which colleagues change. Any list reloads when opened. */
+const LONG_STALE_TIME = 30 * MINUTE;
 const PER_ROW = 6 * HOUR;
 const MOST_ROWS = 40;
 
@@ -48,10 +48,12 @@ const quiet = () =>
     check();
   });
 
-const behindTiles = (viewer: Viewer, at: number): Selection[] =>
-  queuesOf(viewer).map(name =>
-    name === 'sessions' ? sessionsOn(viewer, at) : waitingIn(name, viewer, at),
-  );
+const getTileSelection = (
+  name: QueueName,
+  viewer: Viewer,
+  at: number,
+): Selection =>
+  name === 'sessions' ? sessionsOn(viewer, at) : waitingIn(name, viewer, at);
 
 const ofDay = (viewer: Viewer, at: number): Selection[] =>
   compact([
@@ -108,8 +110,12 @@ export const fetchAhead = async (
   };
 
   await run([
-    ...behindTiles(viewer, at).map(list(STALE_AFTER)),
-    ...furtherIn(viewer, at).map(list(SECOND_TAP)),
+    ...queuesOf(viewer).map(name =>
+      list(QUEUES[name].shared ? STALE_AFTER : LONG_STALE_TIME)(
+        getTileSelection(name, viewer, at),
+      ),
+    ),
+    ...furtherIn(viewer, at).map(list(LONG_STALE_TIME)),
   ]);
   await run([
     ...loaded(sessionsOn(viewer, at))
@@ -125,7 +131,7 @@ export const fetchAhead = async (
     ...(viewer.branches.length > 1 ? viewer.branches : []).map(
       ({ id }) =>
         () =>
-          client.query({ ...countsQuery(id), staleTime: SECOND_TAP }),
+          client.query({ ...countsQuery(id), staleTime: LONG_STALE_TIME }),
     ),
     ...(may(viewer, 'session.read') ? loaded(groupsOf(viewer)) : [])
       .map(group =>

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Monogram } from '../../components/Badge';
 import { Pill } from '../../components/Pill';
 import { RowCard } from '../../components/Row';
@@ -22,85 +24,102 @@ const SOON = 6 * HOUR;
 
 interface CardProps {
   booking: Booking;
-  actions: ReturnType<typeof useBookingActions>;
+  canDecide: boolean;
+  isPending: boolean;
+  onVerify: (booking: Booking) => void;
+  onReject: (booking: Booking) => void;
 }
 
-const BookingCard = ({ booking, actions }: CardProps) => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const formats = useFormats();
-  const now = useNow();
-  const { student, slot, branchId } = booking.derived;
-  const startsIn = slot.startsAt - now;
+const BookingCard = memo(
+  ({ booking, canDecide, isPending, onVerify, onReject }: CardProps) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const formats = useFormats();
+    const now = useNow();
+    const { student, slot, branchId } = booking.derived;
+    const startsIn = slot.startsAt - now;
 
-  const urgency = () => {
-    if (startsIn <= 0) {
+    const renderUrgency = () => {
+      if (startsIn <= 0) {
+        return (
+          <Pill
+            tone="bad"
+            label={t(
+              slot.endsAt <= now ? 'bookings.ended' : 'bookings.started',
+            )}
+          />
+        );
+      }
       return (
-        <Pill
-          tone="bad"
-          label={t(slot.endsAt <= now ? 'bookings.ended' : 'bookings.started')}
-        />
+        startsIn < SOON && (
+          <Pill
+            tone="warn"
+            label={t('bookings.startsIn', { span: formats.span(startsIn) })}
+          />
+        )
       );
-    }
-    return (
-      startsIn < SOON && (
-        <Pill
-          tone="warn"
-          label={t('bookings.startsIn', { span: formats.span(startsIn) })}
-        />
-      )
-    );
-  };
-  const row = {
-    leading: <Monogram name={student.fullName} />,
-    title: student.fullName,
-    detail: dotted(
-      formats.at(branchId).dayTime(slot.startsAt),
-      slot.groupName,
-      useBranchNames().onRow(branchId),
-    ),
-    trailing: actions.pending.has(booking.id) ? (
-      <ActivityIndicator color={colors.primary} aria-hidden />
-    ) : (
-      urgency()
-    ),
-    onPress: () => navigation.navigate('Booking', { id: booking.id }),
-  };
+    };
+    const row = {
+      leading: <Monogram name={student.fullName} />,
+      title: student.fullName,
+      detail: dotted(
+        formats.at(branchId).dayTime(slot.startsAt),
+        slot.groupName,
+        useBranchNames().onRow(branchId),
+      ),
+      trailing: isPending ? (
+        <ActivityIndicator color={colors.primary} aria-hidden />
+      ) : (
+        renderUrgency()
+      ),
+      onPress: () => navigation.navigate('Booking', { id: booking.id }),
+    };
 
-  return actions.allowed ? (
-    <SwipeRow
-      {...row}
-      actions={[
-        {
-          label: t('common.reject'),
-          icon: 'close',
-          look: 'no',
-          onPress: () => actions.askToReject(booking),
-        },
-        {
-          label: t('bookings.verify'),
-          icon: 'check',
-          look: 'yes',
-          onPress: () => actions.verify(booking),
-        },
-      ]}
-    />
-  ) : (
-    <RowCard {...row} />
-  );
-};
+    return canDecide ? (
+      <SwipeRow
+        {...row}
+        actions={[
+          {
+            label: t('common.reject'),
+            icon: 'close',
+            look: 'no',
+            onPress: () => onReject(booking),
+          },
+          {
+            label: t('bookings.verify'),
+            icon: 'check',
+            look: 'yes',
+            onPress: () => onVerify(booking),
+          },
+        ]}
+      />
+    ) : (
+      <RowCard {...row} />
+    );
+  },
+);
 
 export const BookingsScreen = () => {
   const { t } = useTranslation();
   const list = useBranchList(pendingBookings);
   const total = useTotal('bookings', list);
   const actions = useBookingActions();
+  const onVerify = useLatestCallback(actions.verify);
+  const onReject = useLatestCallback(actions.askToReject);
   return (
     <ListPage
       title={t('queue.bookings')}
       subtitle={total > 0 ? t('bookings.waiting', { n: total }) : undefined}
       list={list}
-      renderRow={booking => <BookingCard booking={booking} actions={actions} />}
+      renderRow={booking => (
+        <BookingCard
+          booking={booking}
+          canDecide={actions.allowed}
+          isPending={actions.pending.has(booking.id)}
+          onVerify={onVerify}
+          onReject={onReject}
+        />
+      )}
       empty={{
         icon: 'calendar-check',
         tone: 'good',

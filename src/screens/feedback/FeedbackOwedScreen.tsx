@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Pill } from '../../components/Pill';
@@ -14,41 +15,39 @@ import { dotted } from '../../utils/names';
 import { ListPage } from '../shared/ListPage';
 import { WorkPill } from '../shared/WorkStatus';
 
-const OwedCard = ({
-  item: { sessionId, dueAt, derived },
-}: {
-  item: FeedbackItem;
-}) => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const formats = useFormats();
-  const left = dueAt - useNow();
-  const entry = useSavedWork()('feedback', sessionId);
-  const due =
-    left > 0 ? (
-      <Pill label={t('feedback.dueIn', { span: formats.span(left) })} />
-    ) : (
-      <Pill tone="bad" label={t('feedback.overdue')} />
+const OwedCard = memo(
+  ({ item: { sessionId, dueAt, derived } }: { item: FeedbackItem }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const formats = useFormats();
+    const left = dueAt - useNow();
+    const entry = useSavedWork()('feedback', sessionId);
+    const due =
+      left > 0 ? (
+        <Pill label={t('feedback.dueIn', { span: formats.span(left) })} />
+      ) : (
+        <Pill tone="bad" label={t('feedback.overdue')} />
+      );
+    return (
+      <RowCard
+        leading={<Badge icon="star-outline" tone="warn" />}
+        title={derived.slot.groupName}
+        detail={dotted(
+          formats.at(derived.branchId).dayTime(derived.slot.startsAt),
+          useBranchNames().onRow(derived.branchId),
+        )}
+        trailing={
+          entry && entry.delivery.state !== 'sent' ? (
+            <WorkPill entry={entry} />
+          ) : (
+            due
+          )
+        }
+        onPress={() => navigation.navigate('Feedback', { id: sessionId })}
+      />
     );
-  return (
-    <RowCard
-      leading={<Badge icon="star-outline" tone="warn" />}
-      title={derived.slot.groupName}
-      detail={dotted(
-        formats.at(derived.branchId).dayTime(derived.slot.startsAt),
-        useBranchNames().onRow(derived.branchId),
-      )}
-      trailing={
-        entry && entry.delivery.state !== 'sent' ? (
-          <WorkPill entry={entry} />
-        ) : (
-          due
-        )
-      }
-      onPress={() => navigation.navigate('Feedback', { id: sessionId })}
-    />
-  );
-};
+  },
+);
 
 export const FeedbackOwedScreen = () => {
   const { t } = useTranslation();

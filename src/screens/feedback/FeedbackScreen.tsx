@@ -21,10 +21,10 @@ export const FeedbackScreen = ({
   const formats = useFormats();
   const { item, entry, submitted, load } = useFeedbackItem(id);
   // Until the server opens the item, the form is made from the register.
-  const { session, students, marks } = useRegister(
-    id,
-    useMay('session.read') && !item,
-  );
+  const { session, students, marks } = useRegister(id, {
+    enabled: useMay('session.read') && !item,
+    reloadOnMount: false,
+  });
   useSeen('feedback', id);
 
   const about = item

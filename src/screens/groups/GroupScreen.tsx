@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Monogram } from '../../components/Badge';
@@ -17,47 +18,45 @@ import { tones } from '../../utils/theme';
 import { GroupAgenda } from './GroupAgenda';
 import { useGroupLine } from './useGroupLine';
 
-const Member = ({
-  fullName,
-  phone,
-  recent,
-}: Group['derived']['students'][number]) => {
-  const { t } = useTranslation();
-  const missed = flaggedAbsences(recent);
-  return (
-    <RowCard
-      leading={<Monogram name={fullName} />}
-      title={fullName}
-      detail={missed ? t('groups.missed', { n: missed }) : formatPhone(phone)}
-      alarming={!!missed}
-      hint={t('common.call')}
-      onPress={() => dial(phone)}
-      trailing={
-        recent.length > 0 ? (
-          <View
-            role="img"
-            aria-label={recent.map(mark => t(`mark.${mark}`)).join(', ')}
-            style={styles.marks}
-          >
-            {recent.map((mark, index) => {
-              const { ink, tint } = tones[MARK_LOOKS[mark].tone];
-              return (
-                <View
-                  key={index}
-                  style={[styles.mark, { backgroundColor: tint }]}
-                >
-                  <Icon name={MARK_LOOKS[mark].icon} size={14} color={ink} />
-                </View>
-              );
-            })}
-          </View>
-        ) : (
-          <Icon name="phone-outline" />
-        )
-      }
-    />
-  );
-};
+const Member = memo(
+  ({ fullName, phone, recent }: Group['derived']['students'][number]) => {
+    const { t } = useTranslation();
+    const missed = flaggedAbsences(recent);
+    return (
+      <RowCard
+        leading={<Monogram name={fullName} />}
+        title={fullName}
+        detail={missed ? t('groups.missed', { n: missed }) : formatPhone(phone)}
+        alarming={!!missed}
+        hint={t('common.call')}
+        onPress={() => dial(phone)}
+        trailing={
+          recent.length > 0 ? (
+            <View
+              role="img"
+              aria-label={recent.map(mark => t(`mark.${mark}`)).join(', ')}
+              style={styles.marks}
+            >
+              {recent.map((mark, index) => {
+                const { ink, tint } = tones[MARK_LOOKS[mark].tone];
+                return (
+                  <View
+                    key={index}
+                    style={[styles.mark, { backgroundColor: tint }]}
+                  >
+                    <Icon name={MARK_LOOKS[mark].icon} size={14} color={ink} />
+                  </View>
+                );
+              })}
+            </View>
+          ) : (
+            <Icon name="phone-outline" />
+          )
+        }
+      />
+    );
+  },
+);
 
 const GroupPage = ({ group, load }: { group: Group; load: LoadState }) => {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Pill } from '../../components/Pill';
@@ -13,7 +14,7 @@ import { Bell } from '../alerts/Bell';
 import { ListPage } from '../shared/ListPage';
 import { useGroupLine } from './useGroupLine';
 
-const GroupCard = ({ group }: { group: Group }) => {
+const GroupCard = memo(({ group }: { group: Group }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const flagged = group.derived.students.filter(({ recent }) =>
@@ -36,7 +37,7 @@ const GroupCard = ({ group }: { group: Group }) => {
       onPress={() => navigation.navigate('Group', { id: group.id })}
     />
   );
-};
+});
 
 export const GroupsScreen = () => {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ChipChoice } from '../../components/Chip';
@@ -12,42 +12,54 @@ import { pinned } from '../../domain/selection';
 import { useTotal } from '../../hooks/useCounts';
 import { useBranchList } from '../../hooks/useList';
 import { ListPage } from '../shared/ListPage';
-import { ReviewButtons, ReviewCard } from './ReviewCard';
+import {
+  ReviewButtons,
+  ReviewCard,
+  type ReviewButtonsProps,
+} from './ReviewCard';
 import { useReviewActions } from './useReviewActions';
 
 /** A longer text is cut short in the list, and so is decided only on its own screen. */
-const SHOWN_WHOLE = 280;
+const MAX_INLINE_LENGTH = 280;
+
+const ModerationCard = memo(
+  ({
+    canDecide,
+    ...buttonProps
+  }: ReviewButtonsProps & { canDecide: boolean }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { item } = buttonProps;
+    const isTruncated = item.preview.length > MAX_INLINE_LENGTH;
+    return (
+      <ReviewCard item={item}>
+        <Txt numberOfLines={isTruncated ? 3 : undefined}>{item.preview}</Txt>
+        {isTruncated && (
+          <Button
+            look="soft"
+            label={t('moderation.readAll')}
+            onPress={() => navigation.navigate('Review', { id: item.id })}
+          />
+        )}
+        {!isTruncated && canDecide && (
+          <Line wrap>
+            <ReviewButtons {...buttonProps} />
+          </Line>
+        )}
+      </ReviewCard>
+    );
+  },
+);
 
 export const ModerationScreen = () => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   const [kind, setKind] = useState<ModerationItem['kind'] | null>(null);
   const list = useBranchList(openModeration, all =>
     kind ? pinned(all, 'kind', kind) : all,
   );
   const total = useTotal('moderation', list);
   const actions = useReviewActions();
-
-  const content = (item: ModerationItem) =>
-    item.preview.length > SHOWN_WHOLE ? (
-      <>
-        <Txt numberOfLines={3}>{item.preview}</Txt>
-        <Button
-          look="soft"
-          label={t('moderation.readAll')}
-          onPress={() => navigation.navigate('Review', { id: item.id })}
-        />
-      </>
-    ) : (
-      <>
-        <Txt>{item.preview}</Txt>
-        {actions.allowed && (
-          <Line wrap>
-            <ReviewButtons item={item} actions={actions} />
-          </Line>
-        )}
-      </>
-    );
 
   return (
     <ListPage
@@ -68,7 +80,12 @@ export const ModerationScreen = () => {
           onChange={setKind}
         />
       }
-      renderRow={item => <ReviewCard item={item}>{content(item)}</ReviewCard>}
+      renderRow={item => (
+        <ModerationCard
+          {...actions.getButtonProps(item)}
+          canDecide={actions.allowed}
+        />
+      )}
       empty={{
         icon: 'shield-check-outline',
         tone: 'good',

@@ -9,7 +9,6 @@ import type { ModerationItem } from '../../domain/rows';
 import { useBranchNames } from '../../hooks/useDesk';
 import { useFormats } from '../../hooks/useFormats';
 import { dotted } from '../../utils/names';
-import type { useReviewActions } from './useReviewActions';
 
 const LOOKS = {
   question_report: { tone: 'warn', icon: 'flag-outline' },
@@ -41,13 +40,19 @@ export const ReviewCard = ({
   );
 };
 
+export interface ReviewButtonsProps {
+  item: ModerationItem;
+  isApproving: boolean;
+  onApprove: (item: ModerationItem) => void;
+  onReject: (item: ModerationItem) => void;
+}
+
 export const ReviewButtons = ({
   item,
-  actions,
-}: {
-  item: ModerationItem;
-  actions: ReturnType<typeof useReviewActions>;
-}) => {
+  isApproving,
+  onApprove,
+  onReject,
+}: ReviewButtonsProps) => {
   const { t } = useTranslation();
   return (
     <>
@@ -55,13 +60,13 @@ export const ReviewButtons = ({
         inRow
         look="softDanger"
         label={t('common.reject')}
-        onPress={() => actions.askToReject(item)}
+        onPress={() => onReject(item)}
       />
       <Button
         inRow
         label={t('moderation.approve')}
-        busy={actions.pending.get(item.id)?.decision === 'approved'}
-        onPress={() => actions.approve(item)}
+        busy={isApproving}
+        onPress={() => onApprove(item)}
       />
     </>
   );

@@ -39,7 +39,7 @@ export const ReviewScreen = ({
         open &&
         actions.allowed && (
           <Dock>
-            <ReviewButtons item={item} actions={actions} />
+            <ReviewButtons {...actions.getButtonProps(item)} />
           </Dock>
         )
       }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import type { ModerationItem } from '../../domain/rows';
 import { useDecision } from '../../hooks/useDecision';
 import { useRejection } from '../shared/useRejection';
@@ -18,7 +19,18 @@ export const useReviewActions = (onSettled?: () => void) => {
     reject: (item, reason) =>
       decide(item, { decision: 'rejected', reason }, t('status.rejected')),
   });
-  const approve = (item: ModerationItem) =>
-    decide(item, { decision: 'approved' }, t('status.approved'));
-  return { ...rejection, allowed, pending, approve };
+  const onApprove = useLatestCallback((item: ModerationItem) =>
+    decide(item, { decision: 'approved' }, t('status.approved')),
+  );
+  const onReject = useLatestCallback(rejection.askToReject);
+  return {
+    allowed,
+    sheet: rejection.sheet,
+    getButtonProps: (item: ModerationItem) => ({
+      item,
+      isApproving: pending.get(item.id)?.decision === 'approved',
+      onApprove,
+      onReject,
+    }),
+  };
 };

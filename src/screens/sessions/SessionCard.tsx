@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Hours } from '../../components/Hours';
 import { Pill } from '../../components/Pill';
@@ -14,7 +15,7 @@ import { useSavedWork } from '../../hooks/useOutbox';
 import { briefName, dotted } from '../../utils/names';
 import { WorkPill } from '../shared/WorkStatus';
 
-export const SessionCard = ({ session }: { session: Session }) => {
+export const SessionCard = memo(({ session }: { session: Session }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formats = useFormats();
@@ -64,4 +65,4 @@ export const SessionCard = ({ session }: { session: Session }) => {
       onPress={() => navigation.navigate('Session', { id })}
     />
   );
-};
+});

@@ -12,7 +12,7 @@ import { Composer } from './Composer';
 import { Thread } from './Thread';
 
 /** Leaves a weak signal time to show a new message within ten seconds. */
-const REREAD_EVERY = 7 * SECOND;
+const POLL_INTERVAL = 7 * SECOND;
 
 export const TicketScreen = ({
   route: {
@@ -21,7 +21,9 @@ export const TicketScreen = ({
 }: ItemScreenProps) => {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { row: ticket, load } = useRow('tickets', id, { every: REREAD_EVERY });
+  const { row: ticket, load } = useRow('tickets', id, {
+    refetchInterval: POLL_INTERVAL,
+  });
   useSeen('ticket', id);
 
   if (!ticket) {

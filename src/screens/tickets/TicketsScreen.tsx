@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Monogram } from '../../components/Badge';
 import { ChipChoice } from '../../components/Chip';
@@ -15,37 +15,37 @@ import { useFormats } from '../../hooks/useFormats';
 import { useBranchList } from '../../hooks/useList';
 import { ListPage } from '../shared/ListPage';
 
-const TicketCard = ({
-  ticket: { id, status, messages, derived },
-}: {
-  ticket: Ticket;
-}) => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const formats = useFormats();
-  const [draft] = useDraft('reply', id);
-  const open = status === 'open';
-  return (
-    <RowCard
-      leading={<Monogram name={derived.student.fullName} />}
-      label={useBranchNames().onRow(derived.branchId) || undefined}
-      title={derived.student.fullName}
-      detail={
-        draft ? t('tickets.draft', { text: draft.text }) : messages.at(-1)?.text
-      }
-      detailLines={2}
-      trailing={
-        <Pill
-          tone={open ? 'warn' : 'plain'}
-          label={formats.since(
-            open ? derived.waitingSince : derived.lastMessageAt,
-          )}
-        />
-      }
-      onPress={() => navigation.navigate('Ticket', { id })}
-    />
-  );
-};
+const TicketCard = memo(
+  ({ ticket: { id, status, messages, derived } }: { ticket: Ticket }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const formats = useFormats();
+    const [draft] = useDraft('reply', id);
+    const open = status === 'open';
+    return (
+      <RowCard
+        leading={<Monogram name={derived.student.fullName} />}
+        label={useBranchNames().onRow(derived.branchId) || undefined}
+        title={derived.student.fullName}
+        detail={
+          draft
+            ? t('tickets.draft', { text: draft.text })
+            : messages.at(-1)?.text
+        }
+        detailLines={2}
+        trailing={
+          <Pill
+            tone={open ? 'warn' : 'plain'}
+            label={formats.since(
+              open ? derived.waitingSince : derived.lastMessageAt,
+            )}
+          />
+        }
+        onPress={() => navigation.navigate('Ticket', { id })}
+      />
+    );
+  },
+);
 
 export const TicketsScreen = () => {
   const { t } = useTranslation();
