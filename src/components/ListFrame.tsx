@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
@@ -26,7 +26,7 @@ export interface ListFrameProps<Item> {
   empty: BlankProps;
 }
 
-const CLOSE_THE_GAP = LinearTransition.duration(180);
+const ROW_TRANSITION = LinearTransition.duration(180);
 
 /** One cell of a list, with the space that follows it. */
 export const Cell = ({
@@ -49,21 +49,25 @@ export const ListFrame = <Item extends { id: string }>({
   empty,
 }: ListFrameProps<Item>) => {
   const { t } = useTranslation();
+  // A removal renders after the toast and navigation that accompany it, so its animation delays neither.
+  const previousRows = useDeferredValue(rows);
+  const visibleRows = previousRows.length > rows.length ? previousRows : rows;
   return (
     <Animated.FlatList
       {...useScrollProps(load)}
-      data={rows}
-      itemLayoutAnimation={CLOSE_THE_GAP}
+      data={visibleRows}
+      itemLayoutAnimation={ROW_TRANSITION}
       initialNumToRender={8}
       windowSize={7}
       renderItem={({ item, index }) => {
-        const before = rows[index - 1];
+        const previousRow = visibleRows[index - 1];
         const heading = headingOf?.(item);
         return (
           <Cell testID="row">
-            {!!heading && heading !== (before && headingOf?.(before)) && (
-              <Heading title={heading} />
-            )}
+            {!!heading &&
+              heading !== (previousRow && headingOf?.(previousRow)) && (
+                <Heading title={heading} />
+              )}
             {renderRow(item)}
           </Cell>
         );

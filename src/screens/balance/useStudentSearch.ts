@@ -1,14 +1,11 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { delay, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import { callServer } from '../../api/callables';
 import type { Gives } from '../../domain/calls';
 import { LIMITS } from '../../domain/limits';
 import { isSearchable, matchesQuery } from '../../domain/search';
 import { useLoadState } from '../../hooks/useLoadState';
 import type { FoundStudent } from './useBalance';
-
-/** A burst of keystrokes makes one request. */
-const PAUSE = 60;
 
 /** Searches as the user types. Each text has its own answer, so a slow one replaces no other. */
 export const useStudentSearch = (typed: string, lookedUp: FoundStudent[]) => {
@@ -17,10 +14,7 @@ export const useStudentSearch = (typed: string, lookedUp: FoundStudent[]) => {
   const active = !tooLong && isSearchable(text);
   const query = useQuery<Gives['searchStudents']>({
     queryKey: ['students', 'search', text],
-    queryFn: ({ signal }) =>
-      delay(PAUSE, { signal }).then(() =>
-        callServer('searchStudents', { query: text }),
-      ),
+    queryFn: () => callServer('searchStudents', { query: text }),
     enabled: active,
     placeholderData: keepPreviousData,
     refetchInterval: false,

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { Cell } from '../../components/ListFrame';
 import { MARK_LOOKS, MarkPill } from '../../components/MarkPill';
 import { Option } from '../../components/Option';
 import { RowCard } from '../../components/Row';
@@ -25,47 +26,51 @@ export const MarkRow = memo(({ student, mark, onMark, missed }: Props) => {
   const booked = student.booked && t('register.booked');
   if (!onMark) {
     return (
-      <RowCard
-        title={student.fullName}
-        detail={dotted(booked)}
-        trailing={mark && <MarkPill mark={mark} />}
-      />
+      <Cell testID="row">
+        <RowCard
+          title={student.fullName}
+          detail={dotted(booked)}
+          trailing={mark && <MarkPill mark={mark} />}
+        />
+      </Cell>
     );
   }
   return (
-    <RowCard
-      dense
-      title={student.fullName}
-      detail={dotted(t(`mark.${mark ?? 'none'}`), booked)}
-      alarming={missed}
-      trailing={
-        <Line
-          gap="xs"
-          role="radiogroup"
-          aria-label={student.fullName}
-          style={styles.marks}
-        >
-          {MARKS.map(option => {
-            const { tone, icon } = MARK_LOOKS[option];
-            const chosen = option === mark;
-            return (
-              <Option
-                key={option}
-                label={dotted(t(`mark.${option}`), student.fullName)}
-                chosen={chosen}
-                tone={tone}
-                onPress={() => onMark(student.id, option)}
-              >
-                <Icon
-                  name={icon}
-                  color={chosen ? tones[tone].ink : colors.second}
-                />
-              </Option>
-            );
-          })}
-        </Line>
-      }
-    />
+    <Cell testID="row">
+      <RowCard
+        dense
+        title={student.fullName}
+        detail={dotted(t(`mark.${mark ?? 'none'}`), booked)}
+        alarming={missed}
+        trailing={
+          <Line
+            gap="xs"
+            role="radiogroup"
+            aria-label={student.fullName}
+            style={styles.marks}
+          >
+            {MARKS.map(option => {
+              const { tone, icon } = MARK_LOOKS[option];
+              const chosen = option === mark;
+              return (
+                <Option
+                  key={option}
+                  label={dotted(t(`mark.${option}`), student.fullName)}
+                  chosen={chosen}
+                  tone={tone}
+                  onPress={() => onMark(student.id, option)}
+                >
+                  <Icon
+                    name={icon}
+                    color={chosen ? tones[tone].ink : colors.second}
+                  />
+                </Option>
+              );
+            })}
+          </Line>
+        }
+      />
+    </Cell>
   );
 });
 

@@ -6,7 +6,7 @@ import { Blank } from '../../components/Blank';
 import { Button } from '../../components/Button';
 import { Dock } from '../../components/Dock';
 import { Complaint } from '../../components/Field';
-import { Cell } from '../../components/ListFrame';
+
 import { Page } from '../../components/Page';
 import { useScrollProps } from '../../components/Scroll';
 import { useScrollToRow } from '../../components/useScrollToRow';
@@ -152,14 +152,12 @@ export const RegisterPage = ({
           />
         }
         renderItem={({ item }) => (
-          <Cell testID="row">
-            <MarkRow
-              student={item}
-              mark={marks[item.id]}
-              missed={tried && !marks[item.id]}
-              onMark={obstacle ? undefined : marking.mark}
-            />
-          </Cell>
+          <MarkRow
+            student={item}
+            mark={marks[item.id]}
+            missed={tried && !marks[item.id]}
+            onMark={obstacle ? undefined : marking.mark}
+          />
         )}
       />
     </Page>
