@@ -34,7 +34,7 @@ export const panelOrder = z.discriminatedUnion('type', [
 ]);
 export type PanelOrder = z.output<typeof panelOrder>;
 
-export interface Person extends TestLogin {
+interface Person extends TestLogin {
   permissions: readonly string[];
 }
 

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import {
   DAY,
-  dayOf,
+  getCalendarDay,
   DEFAULT_ZONE,
   HOUR,
   inZone,
@@ -58,7 +58,7 @@ export const generateTimetable = (
       .filter(day => (day % 2 === 0) === meetsToday)
       .map(day => {
         const startsAt = startOf(index, day);
-        const date = dayOf(startsAt, DEFAULT_ZONE);
+        const date = getCalendarDay(startsAt, DEFAULT_ZONE);
         const session: Doc<'sessions'> = {
           id: `${group.id}-${date}`,
           groupId: group.id,

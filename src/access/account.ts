@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import {
-  currentUserId,
+  getAuthUserId,
   dropIdentity,
   proveIdentity,
   watchIdentity,
@@ -78,7 +78,7 @@ export const createAccount = (storage: DeviceStorage, push?: PushChannel) => {
       const { desk } = state.getState();
       if (!desk) {
         await dropIdentity().catch(noop);
-      } else if (desk.access.getState().userId !== currentUserId()) {
+      } else if (desk.access.getState().userId !== getAuthUserId()) {
         await forceSignOut(desk, 'signed-out');
       } else {
         // The outbox sends nothing until Auth has confirmed the user.

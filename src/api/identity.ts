@@ -41,7 +41,7 @@ export const sendResetMail = async (
   });
 };
 
-export const currentUserId = (): string | null =>
+export const getAuthUserId = (): string | null =>
   services().auth.currentUser?.uid ?? null;
 
 export const watchIdentity = (

@@ -6,7 +6,7 @@ import type { LoadState } from '../utils/loadState';
 import { colors, size, space } from '../utils/theme';
 import { FreshnessStrip } from './FreshnessStrip';
 import { RefreshButton } from './RefreshButton';
-import { RoundButton } from './RoundButton';
+import { CircleIconButton } from './CircleIconButton';
 import { useOpenSheets } from './Sheet';
 import { Line, Stack } from './Stack';
 import { Toasts } from './Toasts';
@@ -49,7 +49,7 @@ export const Page = ({
     <View style={styles.page} testID={testID}>
       <Line style={styles.header}>
         {!top && (
-          <RoundButton
+          <CircleIconButton
             icon="chevron-left"
             label={t('common.back')}
             onPress={navigation.goBack}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { LoadState } from '../utils/loadState';
-import { RoundButton } from './RoundButton';
+import { CircleIconButton } from './CircleIconButton';
 import { useBusy } from './useBusy';
 
 /** The alternative to pull-to-refresh for screen readers and mice. */
@@ -8,7 +8,7 @@ export const RefreshButton = ({ load }: { load: LoadState }) => {
   const { t } = useTranslation();
   const [isRefreshing, startRefresh] = useBusy(load.refresh);
   return (
-    <RoundButton
+    <CircleIconButton
       icon="refresh"
       look="bare"
       label={t('common.refresh')}

@@ -1,5 +1,5 @@
 /** Every list that the app reads, scoped to what its viewer may see. */
-import type { Permission } from './permissions';
+
 import {
   WHOLE_SCHOOL,
   type Collection,
@@ -7,7 +7,7 @@ import {
   type Ticket,
 } from './rows';
 import type { Clause, Selection } from './selection';
-import { dayOf, shiftDay } from './time';
+import { getCalendarDay, shiftDay } from './time';
 import { may, type Viewer } from './viewer';
 
 const PAGE = 25;
@@ -53,7 +53,9 @@ const inBranches = (
 
 const sameDay =
   (field: string, at: number) =>
-  ({ timeZone }: Branch): Clause[] => [[field, '==', dayOf(at, timeZone)]];
+  ({ timeZone }: Branch): Clause[] => [
+    [field, '==', getCalendarDay(at, timeZone)],
+  ];
 
 export const sessionsOn = (viewer: Viewer, at: number) =>
   list('sessions', taught(viewer, sameDay('derived.day', at)), ['startsAt'], {
@@ -81,9 +83,9 @@ export const untakenSessions = (viewer: Viewer, at: number) =>
       [
         'derived.untakenDay',
         '>=',
-        shiftDay(dayOf(at, timeZone), -UNTAKEN_DAYS),
+        shiftDay(getCalendarDay(at, timeZone), -UNTAKEN_DAYS),
       ],
-      ['derived.untakenDay', '<=', dayOf(at, timeZone)],
+      ['derived.untakenDay', '<=', getCalendarDay(at, timeZone)],
     ]),
     ['derived.untakenDay', 'startsAt'],
     { direction: 'desc', pageSize: DAY_PAGE },
@@ -95,7 +97,7 @@ export const groupSessions = (viewer: Viewer, groupId: string, at: number) =>
     'sessions',
     taught(viewer, ({ timeZone }) => [
       ['groupId', '==', groupId],
-      ['derived.day', '>=', dayOf(at, timeZone)],
+      ['derived.day', '>=', getCalendarDay(at, timeZone)],
     ]),
     ['derived.day', 'startsAt'],
     { pageSize: 5 },
@@ -149,49 +151,3 @@ export const alertsOf = (viewer: Viewer) =>
   list('alerts', [[['recipientId', '==', viewer.userId]]], ['createdAt'], {
     direction: 'desc',
   });
-
-const classes = (viewer: Viewer) => taught(viewer, () => []);
-const queueItems = (viewer: Viewer) => inBranches(viewer.branches);
-
-/** Per collection: who may read it, and which part. The rules enforce the same. */
-const READABLE: Record<
-  Exclude<Collection, 'alerts'>,
-  [anyOf: Permission[], part: (viewer: Viewer) => Clause[][]]
-> = {
-  sessions: [['session.read'], classes],
-  rosters: [['session.read'], classes],
-  registers: [
-    ['session.read'],
-    ({ branches }) => branches.map(({ id }) => [['branchId', '==', id]]),
-  ],
-  lessons: [
-    ['lesson.read', 'group.read'],
-    viewer => taught(viewer, () => [], 'derived.'),
-  ],
-  groups: [['group.read'], classes],
-  feedback: [['feedback.write'], queueItems],
-  bookings: [['booking.read'], queueItems],
-  moderationItems: [
-    ['moderation.read'],
-    ({ branches }) => inBranches([...branches, { id: WHOLE_SCHOOL }]),
-  ],
-  tickets: [['ticket.read'], queueItems],
-  paymentItems: [['payment.read'], queueItems],
-};
-
-/** Everything in a collection that the viewer may read. */
-export const readable = <C extends Collection>(
-  viewer: Viewer,
-  collection: C,
-): Selection<C> => {
-  const name: Collection = collection;
-  if (name === 'alerts') {
-    return { ...alertsOf(viewer), collection };
-  }
-  const [anyOf, part] = READABLE[name];
-  return list(
-    collection,
-    anyOf.some(permission => may(viewer, permission)) ? part(viewer) : [],
-    [],
-  );
-};

@@ -1,7 +1,7 @@
 import type { Mark, Marks } from './documents';
 import type { OutboxRefusal } from './failure';
 import type { Pupil, Session } from './rows';
-import { dayOf } from './time';
+import { getCalendarDay } from './time';
 import { may, zoneOf, type Viewer } from './viewer';
 import type { EntryOf } from './work';
 
@@ -46,7 +46,8 @@ export const whyNoMarks = (
   if (!may(viewer, 'attendance.mark')) {
     return 'denied';
   }
-  return session.derived.day > dayOf(at, zoneOf(viewer, session.branchId))
+  return session.derived.day >
+    getCalendarDay(at, zoneOf(viewer, session.branchId))
     ? 'later-day'
     : null;
 };

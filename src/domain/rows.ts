@@ -161,7 +161,6 @@ export const ROW_SCHEMAS: { [C in Collection]: z.ZodType<Rows[C]> } = schemas;
 export type Session = Rows['sessions'];
 export type Roster = Rows['rosters'];
 export type Register = Rows['registers'];
-export type Lesson = Rows['lessons'];
 export type Group = Rows['groups'];
 export type FeedbackItem = Rows['feedback'];
 export type Booking = Rows['bookings'];

@@ -15,11 +15,11 @@ export const isZone = (name: string): boolean => moment.tz.zone(name) !== null;
 export const inZone = (at: number, zone: string) => moment.tz(at, zone);
 
 /** The calendar day, as `YYYY-MM-DD`, on which an instant falls in a zone. */
-export const dayOf = (at: number, zone: string): string =>
+export const getCalendarDay = (at: number, zone: string): string =>
   inZone(at, zone).format(DAY_FORMAT);
 
 export const shiftDay = (day: string, days: number): string =>
   moment.utc(day, DAY_FORMAT).add(days, 'days').format(DAY_FORMAT);
 
 export const nextMidnight = (at: number, zone: string): number =>
-  moment.tz(shiftDay(dayOf(at, zone), 1), DAY_FORMAT, zone).valueOf();
+  moment.tz(shiftDay(getCalendarDay(at, zone), 1), DAY_FORMAT, zone).valueOf();

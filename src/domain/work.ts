@@ -60,7 +60,7 @@ export const workKey = ({
 
 export type WorkState = Delivery['state'] | 'partly';
 
-export const stateOf = ({ delivery: result }: OutboxEntry): WorkState =>
+export const getWorkState = ({ delivery: result }: OutboxEntry): WorkState =>
   result.state === 'sent' && result.left.length + result.joined.length > 0
     ? 'partly'
     : result.state;

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { accessDiffers } from '../access/permissionMap';
 import { Failure } from '../domain/failure';
-import { dayOf } from '../domain/time';
-import { stateOf } from '../domain/work';
+import { getCalendarDay } from '../domain/time';
+import { getWorkState } from '../domain/work';
 import { wordFailure } from '../i18n/wordFailure';
 import { watchConnection } from '../offline/connectivity';
 import { fetchAhead } from '../offline/fetchAhead';
@@ -48,7 +48,7 @@ const useRecountAtMidnight = () => {
   const { client } = useDesk();
   const now = useNow();
   const today = useAccess()
-    .branches.map(({ timeZone }) => dayOf(now, timeZone))
+    .branches.map(({ timeZone }) => getCalendarDay(now, timeZone))
     .join();
   useEffect(() => {
     void client.invalidateQueries(
@@ -93,7 +93,7 @@ const useOutboxNews = () => {
     () =>
       outbox.entries.subscribe((entries, before) => {
         for (const [key, entry] of Object.entries(entries)) {
-          const state = stateOf(entry);
+          const state = getWorkState(entry);
           if (
             entry !== before[key] &&
             (state === 'refused' || state === 'partly')

@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import {
-  stateOf,
+  getWorkState,
   workKey,
   type EntryOf,
   type Work,
@@ -23,7 +23,7 @@ export const useSavedWork = () => {
 export const useUnsent = () =>
   sortBy(
     Object.values(useStore(useDesk().outbox.entries)).filter(
-      entry => stateOf(entry) !== 'sent',
+      entry => getWorkState(entry) !== 'sent',
     ),
     ['savedAt'],
   );

@@ -3,7 +3,14 @@ import 'moment/locale/uz-latn';
 import { memoize, upperFirst } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import type { Language } from '../domain/languages';
-import { DAY, dayOf, HOUR, inZone, MINUTE, shiftDay } from '../domain/time';
+import {
+  DAY,
+  getCalendarDay,
+  HOUR,
+  inZone,
+  MINUTE,
+  shiftDay,
+} from '../domain/time';
 
 /** Uzbek writes numbers as Russian does, and not every phone has its locale. */
 const LOCALES = {
@@ -58,7 +65,7 @@ export const timeFormats = (
   zone: string,
   now: number,
 ) => {
-  const today = dayOf(now, zone);
+  const today = getCalendarDay(now, zone);
   const nearDays = new Map(
     NEAR_DAYS.map(([name, days]) => [shiftDay(today, days), name]),
   );
@@ -72,7 +79,7 @@ export const timeFormats = (
 
   const time = (at: number) => format(at, 'HH:mm');
   const dayWithin = (at: number) => {
-    const near = nearDays.get(dayOf(at, zone));
+    const near = nearDays.get(getCalendarDay(at, zone));
     return near ? t(`days.${near}`) : format(at, t('days.shortPattern'));
   };
   const day = (at: number) => upperFirst(dayWithin(at));
@@ -89,6 +96,8 @@ export const timeFormats = (
       `${day(slot.startsAt)} ${hours(slot)}`,
     /** For use inside a sentence: the time, with its day unless that is today. */
     stamp: (at: number) =>
-      dayOf(at, zone) === today ? time(at) : `${dayWithin(at)} ${time(at)}`,
+      getCalendarDay(at, zone) === today
+        ? time(at)
+        : `${dayWithin(at)} ${time(at)}`,
   };
 };

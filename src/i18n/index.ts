@@ -14,7 +14,7 @@ declare module 'i18next' {
   }
 }
 
-const STORAGE_KEY = 'bugun/language';
+const LANGUAGE_STORAGE_KEY = 'bugun/language';
 
 const languageOf = (tag: string): Language =>
   LANGUAGES.find(code => code === tag.split('-')[0]) ?? 'en';
@@ -32,7 +32,7 @@ void i18next.use(initReactI18next).init({
 });
 
 export const restoreLanguage = async (): Promise<void> => {
-  const chosen = await AsyncStorage.getItem(STORAGE_KEY).catch(noop);
+  const chosen = await AsyncStorage.getItem(LANGUAGE_STORAGE_KEY).catch(noop);
   if (chosen) {
     await i18next.changeLanguage(languageOf(chosen));
   }
@@ -41,7 +41,7 @@ export const restoreLanguage = async (): Promise<void> => {
 /** The choice is the phone's, and outlives a sign-out. */
 export const chooseLanguage = (language: Language): void => {
   void i18next.changeLanguage(language);
-  AsyncStorage.setItem(STORAGE_KEY, language).catch(noop);
+  AsyncStorage.setItem(LANGUAGE_STORAGE_KEY, language).catch(noop);
 };
 
 export const useLanguage = (): Language =>

@@ -4,7 +4,7 @@ import { failedFor } from '../domain/failure';
 import { DAY } from '../domain/time';
 import {
   outboxEntry,
-  stateOf,
+  getWorkState,
   workKey,
   type Delivery,
   type OutboxEntry,
@@ -41,7 +41,7 @@ export const openOutbox = async (
       ({ data }) => outboxEntry.safeParse(data).data ?? [],
     ),
     entry =>
-      stateOf(entry) === 'sent' && entry.savedAt < serverNow() - KEEP_SENT,
+      getWorkState(entry) === 'sent' && entry.savedAt < serverNow() - KEEP_SENT,
   );
   shelf.remove('outbox', expired.map(workKey)).catch(noop);
 

@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 import { waitUntilCached } from './support/driver';
 import {
   waitForDerived,
-  createClass,
+  createRunningClass,
   expectDocument,
   createBookings,
   grantPermission,
@@ -14,7 +14,7 @@ import {
 test('a mentor sees three tiles, and no balance lookup anywhere', async ({
   openAppAs,
 }) => {
-  const phone = await openAppAs((await createClass()).mentor);
+  const phone = await openAppAs((await createRunningClass()).mentor);
   await expect(phone.page.getByTestId(/^tile-/)).toContainText([
     "Today's sessions",
     'Feedback owed',
@@ -93,7 +93,7 @@ test('"no" is too short a reason to reject a booking', async ({
 test('a list opened offline shows its cached rows, and says so', async ({
   openAppAs,
 }) => {
-  const phone = await openAppAs((await createClass()).mentor);
+  const phone = await openAppAs((await createRunningClass()).mentor);
   await phone.openTile('sessions');
   await expect(phone.getRow('SAT Maths B')).toContainText(
     'Room 204 · Dilnoza K.',
@@ -183,7 +183,7 @@ test('the second manager to verify a booking is told who did', async ({
 test('submitted feedback leaves the list, and the count drops', async ({
   openAppAs,
 }) => {
-  const { mentor, session, students } = await createClass(2);
+  const { mentor, session, students } = await createRunningClass(2);
   await updateDocument('sessions', session, { status: 'done' });
   await waitForDerived('feedback', session);
   const phone = await openAppAs(mentor);
@@ -207,7 +207,7 @@ test('submitted feedback leaves the list, and the count drops', async ({
 test('attendance taken offline reaches a second phone after reconnecting', async ({
   openAppAs,
 }) => {
-  const { mentor, session } = await createClass();
+  const { mentor, session } = await createRunningClass();
   const phone = await openAppAs(mentor);
   await waitUntilCached(phone, 'rosters', session.id);
   await phone.setAirplaneMode(true);

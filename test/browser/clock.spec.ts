@@ -4,7 +4,7 @@ import { findRequests, waitUntilCached, waitUntilIdle } from './support/driver';
 import { expect, test } from './support/fixtures';
 import { saveRegister } from './support/mentor';
 import {
-  createClass,
+  createRunningClass,
   expectDocument,
   getDateInHours,
   grantPermission,
@@ -13,7 +13,7 @@ import {
 
 /** Signs in the mentor of a class that also meets tomorrow, in room 305, and waits for the prefetch. */
 const openMentorWithFakeClock = async openAppAs => {
-  const school = await createClass();
+  const school = await createRunningClass();
   const nextSession = await addSession(school.group, {
     startsAt: getDateInHours(21),
     room: '305',
@@ -30,7 +30,7 @@ const openMentorWithFakeClock = async openAppAs => {
 test('a session at 00:30 in the branch is today’s, whatever the phone’s time zone', async ({
   openAppAs,
 }) => {
-  const { mentor, group, branch } = await createClass();
+  const { mentor, group, branch } = await createRunningClass();
   const startsAt = new Date(
     nextMidnight(Date.now() - DAY, branch.timeZone) + 30 * MINUTE,
   );
@@ -47,7 +47,7 @@ test('a session at 00:30 in the branch is today’s, whatever the phone’s time
 test('a phone clock three days fast changes neither today’s sessions nor markedAt', async ({
   openApp,
 }) => {
-  const { mentor, session } = await createClass();
+  const { mentor, session } = await createRunningClass();
   const phone = await openApp({ hasFakeClock: true });
   await phone.page.clock.setSystemTime(Date.now() + 3 * DAY);
   await phone.signIn(mentor);
@@ -73,7 +73,7 @@ test('after midnight offline, the app shows the new day’s sessions and dates i
 });
 
 test('the Board is recounted at the branch’s midnight', async ({ openApp }) => {
-  const { mentor, branch } = await createClass();
+  const { mentor, branch } = await createRunningClass();
   const phone = await openApp({ hasFakeClock: true });
   const lastMidnight = nextMidnight(Date.now() - DAY, branch.timeZone);
   let serverClockOffset = lastMidnight - 2 * MINUTE - Date.now();

@@ -2,7 +2,7 @@ import { read } from '../support/panel';
 import { expect, test } from './support/fixtures';
 import { openOfflineMentor, saveRegister } from './support/mentor';
 import {
-  createClass,
+  createRunningClass,
   expectDocument,
   updateDocument,
   waitForDerived,
@@ -16,7 +16,7 @@ const openFeedbackForm = async phone => {
 };
 
 const openOwedFeedback = async openAppAs => {
-  const { mentor, session } = await createClass(2);
+  const { mentor, session } = await createRunningClass(2);
   await updateDocument('sessions', session, { status: 'done' });
   await waitForDerived('feedback', session);
   const phone = await openAppAs(mentor);

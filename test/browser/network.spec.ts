@@ -2,12 +2,12 @@ import { addStaff } from '../support/panel';
 import { waitUntilCached, waitUntilIdle } from './support/driver';
 import { expect, test } from './support/fixtures';
 import { openOfflineMentor, saveRegister } from './support/mentor';
-import { createClass, expectDocument } from './support/school';
+import { createRunningClass, expectDocument } from './support/school';
 
 const OFFLINE_BANNER = /^Offline, data from \d\d:\d\d$/;
 
 const openMentorWithCache = async openAppAs => {
-  const { mentor, session } = await createClass();
+  const { mentor, session } = await createRunningClass();
   const phone = await openAppAs(mentor, { hasFakeClock: true });
   await waitUntilCached(phone, 'rosters', session.id);
   await waitUntilIdle(phone);
@@ -66,7 +66,7 @@ test('a Wi-Fi login page is not taken for a stored register', async ({
 test('a list that was never loaded reports no connection, not an empty list', async ({
   openApp,
 }) => {
-  const { branch } = await createClass();
+  const { branch } = await createRunningClass();
   const phone = await openApp();
   await phone.page.route(/:runQuery/, route => route.abort());
   await phone.signIn(await addStaff('branch_manager', branch));

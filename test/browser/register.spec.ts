@@ -2,7 +2,11 @@ import { addBooking, addStaff, addStudent, db } from '../support/panel';
 import { findRequests } from './support/driver';
 import { expect, test } from './support/fixtures';
 import { openOfflineMentor, saveRegister } from './support/mentor';
-import { createClass, expectDocument, updateDocument } from './support/school';
+import {
+  createRunningClass,
+  expectDocument,
+  updateDocument,
+} from './support/school';
 
 const readAttendanceMarks = async session => {
   const { docs } = await db
@@ -53,7 +57,7 @@ test('a register saved offline survives a restart and is written once', async ({
 test('a corrected register keeps one record per student', async ({
   openAppAs,
 }) => {
-  const { mentor, session } = await createClass();
+  const { mentor, session } = await createRunningClass();
   const phone = await openAppAs(mentor);
   await saveRegister(phone);
   await expect(phone.getText('Sent to the school')).toBeVisible();
@@ -69,7 +73,7 @@ test('a corrected register keeps one record per student', async ({
 });
 
 test('Save is refused while students are unmarked', async ({ openAppAs }) => {
-  const phone = await openAppAs((await createClass()).mentor);
+  const phone = await openAppAs((await createRunningClass()).mentor);
   await phone.tapButton('Take attendance');
   await phone.selectRadio('Present · Student 001');
   await phone.tapButton('Save');
@@ -109,7 +113,7 @@ test('a register that a covering manager took first is refused, and stays readab
 test('if a student leaves the roster before sending, the other marks are written', async ({
   openAppAs,
 }) => {
-  const { mentor, branch, session } = await createClass(2);
+  const { mentor, branch, session } = await createRunningClass(2);
   const visitor = await addStudent(branch, { fullName: 'Aziz Rahimov' });
   const booking = await addBooking(visitor, session, { status: 'verified' });
   await expectDocument('sessions', session.id, { derived: { rosterSize: 3 } });

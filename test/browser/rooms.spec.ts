@@ -2,7 +2,7 @@ import { addSession, addStaff } from '../support/panel';
 import { waitUntilIdle } from './support/driver';
 import { expect, test } from './support/fixtures';
 import {
-  createClass,
+  createRunningClass,
   expectDocument,
   updateDocument,
   waitForDerived,
@@ -10,7 +10,7 @@ import {
 
 /** Opens the picker of a session in room 204, while room 101 is taken and 305 is free. */
 const openRoomPicker = async openAppAs => {
-  const school = await createClass();
+  const school = await createRunningClass();
   await updateDocument('branches', school.branch, {
     rooms: ['101', '204', '305'],
   });

@@ -1,7 +1,13 @@
 import { range } from 'es-toolkit';
 import { QUEUE_NAMES, waitingIn } from '../../src/domain/queues';
 import { WHOLE_SCHOOL } from '../../src/domain/rows';
-import { DAY, dayOf, HOUR, MINUTE, nextMidnight } from '../../src/domain/time';
+import {
+  DAY,
+  getCalendarDay,
+  HOUR,
+  MINUTE,
+  nextMidnight,
+} from '../../src/domain/time';
 import { atBranch } from '../../src/domain/viewer';
 import { completed, eventually } from '../support/eventually';
 import { addCaller } from '../support/outcomes';
@@ -67,7 +73,7 @@ const queuesAt = async (branch, mentor) => {
       groupId: group.id,
       sessionId,
       topic: 'Ratios',
-      date: dayOf(settled ? at - DAY : at, branch.timeZone),
+      date: getCalendarDay(settled ? at - DAY : at, branch.timeZone),
     });
     await put('feedback', {
       sessionId,

@@ -164,17 +164,17 @@ const grant = permissions =>
   db.doc(`permissionMaps/${changing.id}`).update({ permissions });
 
 /** The item as the panel wrote it. */
-const stateOf = async item => ({
+const getWorkState = async item => ({
   ...(await item?.get())?.data(),
   derived: null,
 });
 
 /** Makes the call, and checks that a refusal left the item as it was. */
 const attempt = async (call, name, { input, item }) => {
-  const before = await stateOf(item);
+  const before = await getWorkState(item);
   const outcome = await outcomeOf(call(name, input));
   if (outcome !== 'ok') {
-    expect(await stateOf(item)).toEqual(before);
+    expect(await getWorkState(item)).toEqual(before);
   }
   return outcome;
 };
@@ -263,7 +263,7 @@ describe.each(Object.entries(EXPECTED))(
 
     test('refuses bad input by field and cause', async () => {
       const { input, item } = await make(school);
-      const before = await stateOf(item);
+      const before = await getWorkState(item);
       const requests = [
         ['text', /expected object/],
         ...faults.map(([change, message]) => [
@@ -278,7 +278,7 @@ describe.each(Object.entries(EXPECTED))(
           message: expect.stringMatching(message),
         });
       }
-      expect(await stateOf(item)).toEqual(before);
+      expect(await getWorkState(item)).toEqual(before);
     });
   },
 );

@@ -21,7 +21,7 @@ beforeAll(async () => {
   rustam = await addCaller('finance', branch);
 });
 
-const addAccount = async amountMinor => {
+const addStudentWithBalance = async amountMinor => {
   const student = await addStudent(branch);
   await put('balances', {
     id: student.id,
@@ -38,7 +38,7 @@ const decide = (who, payment, input) =>
   outcomeOf(who.decide('decidePayment', payment, input));
 
 test('a balance carries the time at which it was read', async () => {
-  const student = await addAccount(-35_000_050);
+  const student = await addStudentWithBalance(-35_000_050);
   const before = Date.now();
   const { readAt, ...balance } = await getBalance(student);
   expect(balance).toEqual({
@@ -51,7 +51,7 @@ test('a balance carries the time at which it was read', async () => {
 
 test('no balance on record is not a balance of 0, and the first payment opens one', async () => {
   const student = await addStudent(branch);
-  expect(await balanceOf(await addAccount(0))).toBe(0);
+  expect(await balanceOf(await addStudentWithBalance(0))).toBe(0);
   expect(await outcomeOf(getBalance(student))).toBe('not-found: no-balance');
   expect(await outcomeOf(getBalance({ id: newId() }))).toBe(
     'not-found: not-found',
@@ -65,7 +65,7 @@ test('no balance on record is not a balance of 0, and the first payment opens on
 });
 
 test('a double tap on Confirm credits 120,000,000 tiyin once', async () => {
-  const student = await addAccount(-20_000_000);
+  const student = await addStudentWithBalance(-20_000_000);
   const payment = await addPayment(student, { amountMinor: 120_000_000 });
   const tap = { ...CONFIRM, operationId: newId() };
   const outcomes = await Promise.all(
@@ -76,7 +76,7 @@ test('a double tap on Confirm credits 120,000,000 tiyin once', async () => {
 });
 
 test('a flag credits nothing, and only someone who saw it can confirm over it', async () => {
-  const student = await addAccount(0);
+  const student = await addStudentWithBalance(0);
   const payment = await addPayment(student, { amountMinor: 500 });
   const resolve = { ...CONFIRM, from: 'flagged' };
   expect(await decide(kamola, payment, FLAG)).toBe('ok');
@@ -103,7 +103,7 @@ test('a flag credits nothing, and only someone who saw it can confirm over it', 
 });
 
 test('a payment that the panel writes back to pending is credited only by what changed', async () => {
-  const student = await addAccount(0);
+  const student = await addStudentWithBalance(0);
   const payment = await addPayment(student);
   for (const amountMinor of [500, 500, 450]) {
     await put('paymentItems', { ...payment, amountMinor });
@@ -113,7 +113,7 @@ test('a payment that the panel writes back to pending is credited only by what c
 });
 
 test('a malformed balance is neither shown nor overwritten, and the refusal holds no amount', async () => {
-  const student = await addAccount('7654321');
+  const student = await addStudentWithBalance('7654321');
   await expect(getBalance(student)).rejects.toMatchObject({
     details: { reason: 'malformed' },
     message: expect.not.stringContaining('7654321'),

@@ -93,7 +93,7 @@ const SAMPLES = {
  * A document of `owner`'s in a collection: its `path`, all that is `stored` for
  * it, the narrowest `scope` that lists it, and the writes likeliest to pass.
  */
-export const sampleOf = (collection, id, owner) => {
+export const createSample = (collection, id, owner) => {
   const marksOfOwner = { ...taughtBy(owner), userId: owner };
   const {
     path = `${collection}/${id}`,

@@ -124,10 +124,8 @@ const pathsOf = page => page.docs.map(row => row.ref.path);
 
 test('every list has a selection here', () => {
   const covered = new Set(SELECTIONS.map(([name]) => name.split(' ')[0]));
-  // `readable` only sifts the phone's cache.
-  expect(new Set([...covered, 'readable'])).toEqual(
-    new Set(Object.keys(lists)),
-  );
+
+  expect(new Set(covered)).toEqual(new Set(Object.keys(lists)));
 });
 
 describe.each(SELECTIONS)('%s', (_name, roles, select) => {

@@ -1,7 +1,7 @@
 /** Changes and reads stored documents, past the rules. */
 import { FieldValue } from 'firebase-admin/firestore';
 import { ROW_SCHEMAS } from '../../src/domain/rows';
-import { dayOf } from '../../src/domain/time';
+import { getCalendarDay } from '../../src/domain/time';
 import { db, middayZone, put, read } from './panel';
 
 export const fromNow = milliseconds => new Date(Date.now() + milliseconds);
@@ -61,7 +61,7 @@ export const addLesson = (session, fields = {}) =>
     groupId: session.groupId,
     sessionId: session.id,
     topic: 'Quadratics',
-    date: dayOf(session.startsAt.getTime(), middayZone()),
+    date: getCalendarDay(session.startsAt.getTime(), middayZone()),
     ...fields,
   });
 

@@ -2,7 +2,12 @@ import { groupBy, range, sortBy, windowed } from 'es-toolkit';
 import { SCHEMAS, SEEDED } from '../../dev/seed/documents';
 import { generateSchool } from '../../dev/seed/school';
 import { ROLES } from '../../src/domain/permissions';
-import { DAY, dayOf, DEFAULT_ZONE, MINUTE } from '../../src/domain/time';
+import {
+  DAY,
+  getCalendarDay,
+  DEFAULT_ZONE,
+  MINUTE,
+} from '../../src/domain/time';
 
 const MIDNIGHT = Date.parse('2027-01-07T00:00+05:00');
 const where = (docs, fields) =>
@@ -30,7 +35,7 @@ describe('at every hour of the day', () => {
         'SAT Maths B',
         20,
       ]);
-      expect(dayOf(startsAt, DEFAULT_ZONE)).toBe('2027-01-07');
+      expect(getCalendarDay(startsAt, DEFAULT_ZONE)).toBe('2027-01-07');
       expect(endsAt - now).toBeGreaterThanOrEqual(60 * MINUTE);
       expect(where(registers, { id })).toEqual([]);
     },

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {
   DAY,
-  dayOf,
+  getCalendarDay,
   HOUR,
   nextMidnight,
   shiftDay,
@@ -9,7 +9,7 @@ import {
 import { assertProperty } from './support/assertProperty';
 
 test('19:30 UTC on 7 January is already 8 January in Tashkent', () => {
-  expect(dayOf(Date.parse('2027-01-07T19:30Z'), 'Asia/Tashkent')).toBe(
+  expect(getCalendarDay(Date.parse('2027-01-07T19:30Z'), 'Asia/Tashkent')).toBe(
     '2027-01-08',
   );
 });
@@ -26,8 +26,12 @@ test('the next midnight is the first instant of the next day, clock changes incl
       ),
       (at, zone) => {
         const midnight = nextMidnight(at, zone);
-        expect(dayOf(midnight - 1, zone)).toBe(dayOf(at, zone));
-        expect(dayOf(midnight, zone)).toBe(shiftDay(dayOf(at, zone), 1));
+        expect(getCalendarDay(midnight - 1, zone)).toBe(
+          getCalendarDay(at, zone),
+        );
+        expect(getCalendarDay(midnight, zone)).toBe(
+          shiftDay(getCalendarDay(at, zone), 1),
+        );
       },
     ),
     { seed: 1, numRuns: 2000 },
@@ -43,7 +47,7 @@ const formatUtcDay = timestamp =>
 
 test('a day in Tashkent is the day at UTC+5', () => {
   assertProperty(timestamps, timestamp => {
-    expect(dayOf(timestamp, 'Asia/Tashkent')).toBe(
+    expect(getCalendarDay(timestamp, 'Asia/Tashkent')).toBe(
       formatUtcDay(timestamp + 5 * HOUR),
     );
   });

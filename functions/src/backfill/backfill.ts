@@ -7,7 +7,7 @@ import { pagesOf } from './pages';
 import { permissionMapReconciler, roleNoteReconciler } from './permissionMaps';
 import { attendanceValidator, registerReconciler } from './registers';
 
-export interface Progress {
+interface Progress {
   collection: string;
   checked: number;
   /** Written, or in a dry run in need of writing. */

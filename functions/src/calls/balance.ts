@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { callable } from './callable';
 import { demandBranch } from './caller';
 import { refusal } from './refusal';
-import { branchIdOf, docRef, fieldsOf } from './stored';
+import { branchIdOf, docRef, parseFields } from './stored';
 
 export const CURRENCY = 'UZS';
 export const amountDoc = z.object({ amountMinor: z.int() });
@@ -20,7 +20,7 @@ export const getBalance = callable(
     }
     return {
       studentId,
-      amountMinor: fieldsOf(balance, amountDoc).amountMinor,
+      amountMinor: parseFields(balance, amountDoc).amountMinor,
       currency: CURRENCY,
       readAt: Date.now(),
     };

@@ -4,7 +4,7 @@ import { LIMITS } from '../../../src/domain/limits';
 import { holds, type Permission } from '../../../src/domain/permissions';
 import { ensurePermissionMap } from '../derive/permissionMap';
 import { refusal } from './refusal';
-import { docRef, fieldsOf } from './stored';
+import { docRef, parseFields } from './stored';
 
 /** Read on every call, so that a change of access holds at once. */
 export const readCaller = async (userId: string) => {
@@ -22,7 +22,7 @@ export const readCaller = async (userId: string) => {
       `A user may have at most ${LIMITS.branchesPerUser} branches`,
     );
   }
-  const profile = fieldsOf(record, staffUserDoc);
+  const profile = parseFields(record, staffUserDoc);
   const defaults = storedMap.exists
     ? undefined
     : await ensurePermissionMap(userId);
@@ -30,7 +30,7 @@ export const readCaller = async (userId: string) => {
     userId,
     profile,
     branchIds: uniq(profile.branchIds),
-    ...(defaults ?? fieldsOf(storedMap, permissionMapDoc)),
+    ...(defaults ?? parseFields(storedMap, permissionMapDoc)),
   };
 };
 

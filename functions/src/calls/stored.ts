@@ -8,7 +8,7 @@ export const docRef = (collection: string, id: string) =>
   getFirestore().collection(collection).doc(id);
 
 /** A document's fields. The call is refused if it is missing or malformed. */
-export const fieldsOf = <Fields>(
+export const parseFields = <Fields>(
   snapshot: DocumentSnapshot,
   schema: z.ZodType<Fields>,
 ): Fields => {
@@ -29,7 +29,7 @@ export const fieldsOf = <Fields>(
 const inBranch = z.object({ branchId: documentId });
 
 export const branchIdOf = (snapshot: DocumentSnapshot): string =>
-  fieldsOf(snapshot, inBranch).branchId;
+  parseFields(snapshot, inBranch).branchId;
 
 /** A query's documents with their ids, less any that are malformed. */
 export const usableRows = <Fields extends object>(

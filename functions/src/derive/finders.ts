@@ -1,7 +1,7 @@
 /** Ways to find the documents that show something of a changed one. */
 import type { CollectionReference, Query } from 'firebase-admin/firestore';
 import { documentId } from '../../../src/domain/fields';
-import { DAY, dayOf } from '../../../src/domain/time';
+import { DAY, getCalendarDay } from '../../../src/domain/time';
 import type { Change } from './change';
 import { knownRooms } from './collections/branches';
 
@@ -24,7 +24,8 @@ const fromToday = (query: Query) =>
 const STILL_OPEN: Record<string, (query: Query) => Query> = {
   sessions: fromToday,
   rosters: fromToday,
-  lessons: query => query.where('date', '>=', dayOf(Date.now() - DAY, 'UTC')),
+  lessons: query =>
+    query.where('date', '>=', getCalendarDay(Date.now() - DAY, 'UTC')),
   feedback: withStatus('owed'),
   bookings: withStatus('pending'),
   tickets: withStatus('open', 'answered'),

@@ -8,7 +8,7 @@ import { Chip } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
-import { RoundButton } from '../../components/RoundButton';
+import { CircleIconButton } from '../../components/CircleIconButton';
 import { Stack } from '../../components/Stack';
 import { Txt } from '../../components/Txt';
 import { useBusy } from '../../components/useBusy';
@@ -112,7 +112,7 @@ export const SignInScreen = () => {
           enterKeyHint="go"
           onSubmitEditing={() => signingIn || signIn()}
           accessory={
-            <RoundButton
+            <CircleIconButton
               look="bare"
               icon={revealed ? 'eye-off-outline' : 'eye-outline'}
               label={t(revealed ? 'signIn.hide' : 'signIn.show')}

@@ -13,7 +13,7 @@ import { Line } from '../../components/Stack';
 import { Txt } from '../../components/Txt';
 import { useBusy } from '../../components/useBusy';
 import { MarkPill } from '../../components/MarkPill';
-import { stateOf } from '../../domain/work';
+import { getWorkState } from '../../domain/work';
 import { useDesk } from '../../hooks/useDesk';
 import { useFormats } from '../../hooks/useFormats';
 import { useLeave } from '../../hooks/useLeave';
@@ -48,7 +48,7 @@ export const UnsentScreen = ({
       <Button
         inRow
         label={t('common.done')}
-        onPress={stateOf(entry) === 'partly' ? discard : leave}
+        onPress={getWorkState(entry) === 'partly' ? discard : leave}
       />
     ) : (
       <>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { RoundButton } from '../../components/RoundButton';
+import { CircleIconButton } from '../../components/CircleIconButton';
 import { useUnread } from '../../hooks/useInbox';
 
 const MOST_SHOWN = 9;
@@ -11,7 +11,7 @@ export const Bell = () => {
   const unread = useUnread().length;
   const badge = unread > MOST_SHOWN ? `${MOST_SHOWN}+` : String(unread || '');
   return (
-    <RoundButton
+    <CircleIconButton
       look="soft"
       icon="bell-outline"
       label={unread ? t('alerts.bellUnread', { n: badge }) : t('alerts.title')}

@@ -9,7 +9,7 @@ import { Heading } from '../../components/Heading';
 import { Notice } from '../../components/Notice';
 import { NotLoaded } from '../../components/NotLoaded';
 import { Page } from '../../components/Page';
-import { RoundButton } from '../../components/RoundButton';
+import { CircleIconButton } from '../../components/CircleIconButton';
 import { RowCard } from '../../components/Row';
 import { Scroll } from '../../components/Scroll';
 import { Stack } from '../../components/Stack';
@@ -115,7 +115,7 @@ export const BalanceScreen = () => {
               enterKeyHint="search"
               accessory={
                 !!typed && (
-                  <RoundButton
+                  <CircleIconButton
                     look="bare"
                     icon="close"
                     label={t('balance.clear')}

@@ -14,7 +14,7 @@ import { Bell } from '../alerts/Bell';
 import { ListPage } from '../shared/ListPage';
 import { useGroupLine } from './useGroupLine';
 
-const GroupCard = memo(({ group }: { group: Group }) => {
+const GroupRowCard = memo(({ group }: { group: Group }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const flagged = group.derived.students.filter(({ recent }) =>
@@ -53,7 +53,7 @@ export const GroupsScreen = () => {
         </Line>
       }
       list={list}
-      renderRow={group => <GroupCard group={group} />}
+      renderRow={group => <GroupRowCard group={group} />}
       empty={{
         icon: 'account-group-outline',
         title: t('groups.empty'),

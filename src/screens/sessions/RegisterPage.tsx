@@ -21,7 +21,7 @@ import type { useRegister } from '../../hooks/useRegister';
 import { dotted } from '../../utils/names';
 import { useFeedbackItem } from '../feedback/useFeedbackItem';
 import { WorkNotice } from '../shared/WorkStatus';
-import { MarkRow } from './MarkRow';
+import { RegisterRow } from './RegisterRow';
 import { RegisterHeader } from './RegisterHeader';
 import { useMarking } from './useMarking';
 
@@ -152,7 +152,7 @@ export const RegisterPage = ({
           />
         }
         renderItem={({ item }) => (
-          <MarkRow
+          <RegisterRow
             student={item}
             mark={marks[item.id]}
             missed={tried && !marks[item.id]}

@@ -7,7 +7,7 @@ import { RowCard } from '../../components/Row';
 import { phaseOf } from '../../domain/agenda';
 import { marksAhead, tallyOf } from '../../domain/register';
 import type { Session } from '../../domain/rows';
-import { stateOf } from '../../domain/work';
+import { getWorkState } from '../../domain/work';
 import { useBranchNames } from '../../hooks/useDesk';
 import { useFormats } from '../../hooks/useFormats';
 import { useNow } from '../../hooks/useNow';
@@ -25,7 +25,7 @@ export const SessionCard = memo(({ session }: { session: Session }) => {
   const entry = useSavedWork()('register', id);
 
   const registerPill = () => {
-    if (entry && stateOf(entry) !== 'sent') {
+    if (entry && getWorkState(entry) !== 'sent') {
       return <WorkPill entry={entry} />;
     }
     const marks = marksAhead(entry, derived.attendance);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
-import { stateOf, workKey, type OutboxEntry } from '../../domain/work';
+import { getWorkState, workKey, type OutboxEntry } from '../../domain/work';
 import { useFormats } from '../../hooks/useFormats';
 import { dotted } from '../../utils/names';
 
@@ -19,7 +19,7 @@ interface Props {
 
 export const WorkPill = ({ entry }: Props) => {
   const { t } = useTranslation();
-  const state = stateOf(entry);
+  const state = getWorkState(entry);
   return <Pill {...LOOKS[state]} label={t(`outbox.state.${state}`)} />;
 };
 
@@ -29,7 +29,7 @@ export const WorkNotice = ({ entry, linked }: Props & { linked?: boolean }) => {
   const navigation = useNavigation();
   const time = useFormats().at(entry.branchId).stamp(entry.savedAt);
   const { delivery } = entry;
-  const state = stateOf(entry);
+  const state = getWorkState(entry);
 
   const lines = () => {
     switch (delivery.state) {

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Dock } from '../../components/Dock';
 import { Field } from '../../components/Field';
-import { RoundButton } from '../../components/RoundButton';
+import { CircleIconButton } from '../../components/CircleIconButton';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Line, Stack } from '../../components/Stack';
@@ -99,7 +99,7 @@ export const Composer = ({ ticket }: { ticket: Ticket }) => {
               style={draft ? styles.writing : styles.empty}
             />
           </Stack>
-          <RoundButton
+          <CircleIconButton
             look="main"
             icon="send"
             label={t('tickets.send')}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { dial } from '../../components/dial';
 import { NoItemPage, type ItemScreenProps } from '../../components/NoItem';
 import { Page } from '../../components/Page';
-import { RoundButton } from '../../components/RoundButton';
+import { CircleIconButton } from '../../components/CircleIconButton';
 import { SECOND } from '../../domain/time';
 import { useFormats } from '../../hooks/useFormats';
 import { useSeen } from '../../hooks/useInbox';
@@ -41,7 +41,7 @@ export const TicketScreen = ({
           t('tickets.waitingFor', { span: formats.since(waitingSince) }),
       )}
       action={
-        <RoundButton
+        <CircleIconButton
           icon="phone-outline"
           label={t('common.call')}
           onPress={() => dial(student.phone)}

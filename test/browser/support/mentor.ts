@@ -1,10 +1,10 @@
 import { waitUntilCached } from './driver';
 import { expect } from './fixtures';
-import { createClass } from './school';
+import { createRunningClass } from './school';
 
 /** Creates a class, signs its mentor in, waits for the prefetch and turns airplane mode on. */
 export const openOfflineMentor = async (openAppAs, studentCount = 3) => {
-  const school = await createClass(studentCount);
+  const school = await createRunningClass(studentCount);
   const phone = await openAppAs(school.mentor);
   await waitUntilCached(phone, 'rosters', school.session.id);
   await phone.setAirplaneMode(true);

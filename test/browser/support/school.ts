@@ -42,7 +42,7 @@ export const revokePermissions = (staff, ...permissions) =>
   });
 
 /** Creates a branch with a mentor, a group and a running session, and waits for their triggers. */
-export const createClass = async (studentCount = 3) => {
+export const createRunningClass = async (studentCount = 3) => {
   const school = await addClass(studentCount);
   const { session, branch, group } = school;
   await expectDocument('sessions', session.id, {
@@ -55,7 +55,7 @@ export const createClass = async (studentCount = 3) => {
 
 /** Creates a class, a manager, a later session and one pending booking for each of `studentNames`. */
 export const createBookings = async (...studentNames) => {
-  const school = await createClass();
+  const school = await createRunningClass();
   const laterSession = await addSession(school.group, {
     startsAt: getDateInHours(2.5),
   });

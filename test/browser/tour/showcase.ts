@@ -1,6 +1,6 @@
 /** A small school with something on every screen. */
 import { range } from 'es-toolkit';
-import { dayOf, HOUR, MINUTE } from '../../../src/domain/time';
+import { getCalendarDay, HOUR, MINUTE } from '../../../src/domain/time';
 import {
   addBooking,
   addBranch,
@@ -128,7 +128,7 @@ export const createShowcaseSchool = async ({ longNames = false } = {}) => {
         groupId,
         sessionId: id,
         topic,
-        date: dayOf(Date.now(), branch.timeZone),
+        date: getCalendarDay(Date.now(), branch.timeZone),
       }),
     );
   const booking = await waitForDerived(

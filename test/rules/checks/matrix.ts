@@ -8,7 +8,7 @@ import {
   where,
 } from 'firebase/firestore/lite';
 import { EXPECTATIONS, PEOPLE } from '../expectations';
-import { sampleOf } from '../samples';
+import { createSample } from '../samples';
 import { allowedOf, freshId } from '../sandbox';
 import { staff } from '../school';
 
@@ -42,7 +42,7 @@ const whoMay = async ({ store, phoneOf }, operation, name) => {
   for (const [person, traits] of Object.entries(PEOPLE)) {
     const { owns, signedIn = true } = traits;
     const me = idOf(person);
-    const sample = sampleOf(name, freshId(), owns ? me : idOf('owner'));
+    const sample = createSample(name, freshId(), owns ? me : idOf('owner'));
     Object.assign(
       stored,
       accountOf(me, traits),

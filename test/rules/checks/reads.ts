@@ -4,7 +4,7 @@ import { doc, getDoc } from 'firebase/firestore/lite';
 import { PERMISSIONS } from '../../../src/domain/permissions';
 import { WHOLE_SCHOOL } from '../../../src/domain/rows';
 import { OPENED_BY } from '../expectations';
-import { sampleOf } from '../samples';
+import { createSample } from '../samples';
 import { allowedOf, freshId, outcomeOf } from '../sandbox';
 import { registerWithRecords, sessionWithRoster, staff } from '../school';
 import { checksOf } from './check';
@@ -35,7 +35,7 @@ const dismissed = me => ({
 /** Hires someone with a document of their own, and gives their way to read it. */
 const hireReader = async ({ store, phoneOf }, collection, permissions) => {
   const me = freshId();
-  const { path, stored } = sampleOf(collection, freshId(), me);
+  const { path, stored } = createSample(collection, freshId(), me);
   await store({ ...staff(me, permissions), ...stored });
   return { me, read: () => getDoc(doc(phoneOf(me), path)) };
 };

@@ -16,7 +16,7 @@ beforeEach(async () => {
   ({ scheduler, server } = simulation);
 });
 
-const getRecord = () => server.records[SESSION_ID];
+const getServerDocument = () => server.records[SESSION_ID];
 const getDelivery = kind =>
   simulation.desk.outbox.entries.getState()[`${kind}/${SESSION_ID}`].delivery;
 const startRegisterSave = (mark = 'present') => {
@@ -27,7 +27,10 @@ const startFeedbackSave = () => {
   void simulation.desk.outbox.save(buildFeedbackWork(server, SESSION_ID));
 };
 const removeStudent = studentId => {
-  getRecord().studentIds = without(getRecord().studentIds, studentId);
+  getServerDocument().studentIds = without(
+    getServerDocument().studentIds,
+    studentId,
+  );
 };
 /** Runs through a denied first write, and stops before the given phase of the second. */
 const runUntilResend = async (writeName, phase) => {
@@ -64,7 +67,7 @@ describe('roster changes', () => {
     removeStudent('student-6');
     await runUntilResend('writeRegister', 'response');
     await scheduler.runStep('fail');
-    getRecord().studentIds.push('student-6');
+    getServerDocument().studentIds.push('student-6');
     await simulation.runFor(SECOND);
 
     expect(getDelivery('register').left).toEqual(['student-6']);
@@ -83,13 +86,13 @@ describe('roster changes', () => {
   test('a correction keeps the existing mark of a student who left', async () => {
     startRegisterSave();
     await scheduler.runUntilIdle();
-    getRecord().studentIds.push('student-7');
+    getServerDocument().studentIds.push('student-7');
     startRegisterSave('late');
     removeStudent('student-6');
     removeStudent('student-7');
     await scheduler.runUntilIdle();
 
-    expect(getRecord().register.marks['student-6']).toBe('late');
+    expect(getServerDocument().register.marks['student-6']).toBe('late');
   });
 
   test('a second roster change during the resend is retried', async () => {
@@ -163,7 +166,7 @@ describe('refusals', () => {
 
   test("another phone's save with the same timestamp is not taken for this one", async () => {
     const otherWork = buildRegisterWork(server, SESSION_ID, 'absent');
-    getRecord().register = {
+    getServerDocument().register = {
       ...otherWork,
       markedBy: 'aziza',
       markedAt: otherWork.savedAt,
@@ -184,7 +187,7 @@ describe('a device clock that was moved ahead', () => {
     startRegisterSave('late');
     await scheduler.runUntilIdle();
 
-    expect(getRecord().register.marks['student-0']).toBe('late');
+    expect(getServerDocument().register.marks['student-0']).toBe('late');
   });
 
   test('a hung older save does not overwrite its correction', async () => {
@@ -197,7 +200,7 @@ describe('a device clock that was moved ahead', () => {
     scheduler.resumeHungOperation();
     await simulation.runFor(MINUTE);
 
-    expect(getRecord().register.marks['student-0']).toBe('late');
+    expect(getServerDocument().register.marks['student-0']).toBe('late');
   });
 
   test('a save with a reset timestamp is applied once after a lost response', async () => {
@@ -230,5 +233,5 @@ test('an entry discarded during its delivery is not written', async () => {
     simulation.desk.outbox.discard(`register/${SESSION_ID}`),
   );
 
-  expect(getRecord().register).toBeNull();
+  expect(getServerDocument().register).toBeNull();
 });

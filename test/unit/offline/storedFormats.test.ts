@@ -5,7 +5,7 @@
 import { difference, uniq } from 'es-toolkit';
 import { OUTBOX_REFUSALS } from '../../../src/domain/failure';
 import { DAY } from '../../../src/domain/time';
-import { stateOf } from '../../../src/domain/work';
+import { getWorkState } from '../../../src/domain/work';
 import { draftKey, openDrafts, parseDraft } from '../../../src/offline/drafts';
 import { openOutbox } from '../../../src/offline/outbox';
 import { openShelf } from '../../../src/offline/shelf';
@@ -45,7 +45,7 @@ describe('outbox, version 1', () => {
     kind => {
       const states = Object.values(EXPECTED_ENTRIES)
         .filter(entry => entry.kind === kind)
-        .map(stateOf);
+        .map(getWorkState);
 
       expect(uniq(states)).toEqual(['waiting', 'sent', 'partly', 'refused']);
     },

@@ -2,7 +2,7 @@
 import type { Access } from '../../../src/domain/calls';
 import { ROLE_DEFAULTS } from '../../../src/domain/permissions';
 import type { PaymentItem, Session, Ticket } from '../../../src/domain/rows';
-import { dayOf, DEFAULT_ZONE, HOUR } from '../../../src/domain/time';
+import { getCalendarDay, DEFAULT_ZONE, HOUR } from '../../../src/domain/time';
 
 /** Friday 8 January 2027, 10:00 in Tashkent. */
 export const START_TIME = Date.parse('2027-01-08T05:00Z');
@@ -33,7 +33,7 @@ export const buildSession = (overrides: Partial<Session> = {}): Session => {
     endsAt: startsAt + HOUR,
     status,
     derived: {
-      day: dayOf(startsAt, DEFAULT_ZONE),
+      day: getCalendarDay(startsAt, DEFAULT_ZONE),
       untakenDay: null,
       cancelled: status === 'cancelled',
       groupName: 'IELTS B2',

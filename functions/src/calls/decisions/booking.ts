@@ -10,7 +10,7 @@ import {
 } from '../../../../src/domain/documents';
 import { LIMITS } from '../../../../src/domain/limits';
 import { refusal } from '../refusal';
-import { docRef, fieldsOf } from '../stored';
+import { docRef, parseFields } from '../stored';
 import { decision } from './decision';
 import { earlierVerdict, verdict } from './verdict';
 
@@ -23,7 +23,7 @@ const demandSeat = async (
   transaction: Transaction,
   now: number,
 ) => {
-  const { status, groupId, startsAt } = fieldsOf(session, sessionDoc);
+  const { status, groupId, startsAt } = parseFields(session, sessionDoc);
   if (status === 'cancelled') {
     throw refusal('session-cancelled', 'The session is cancelled');
   }

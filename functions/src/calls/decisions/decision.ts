@@ -14,7 +14,7 @@ import { documentId, instant } from '../../../../src/domain/fields';
 import { callable } from '../callable';
 import { demandBranch, type Caller } from '../caller';
 import { refusal } from '../refusal';
-import { branchIdOf, docRef, fieldsOf } from '../stored';
+import { branchIdOf, docRef, parseFields } from '../stored';
 import { transact } from '../transact';
 
 export interface Outcome {
@@ -79,7 +79,7 @@ export const decision = <Name extends DecisionName, Item>(
       )) as [DocumentSnapshot, DocumentSnapshot];
 
       if (operation.exists) {
-        const first = fieldsOf(operation, operationDoc);
+        const first = parseFields(operation, operationDoc);
         if (first.call !== call || first.input !== asked.input) {
           throw refusal(
             'bad-input',
@@ -89,7 +89,7 @@ export const decision = <Name extends DecisionName, Item>(
         return { id, status: first.status, at: first.at };
       }
 
-      const item = fieldsOf(snapshot, rules.schema);
+      const item = parseFields(snapshot, rules.schema);
       // Not locked, which spares the triggers: a change just after this read is a change after the decision.
       const source = (await rules.source?.(item).get()) ?? snapshot;
       if (!rules.schoolWide?.(item)) {

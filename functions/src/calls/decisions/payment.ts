@@ -2,7 +2,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { paymentDoc } from '../../../../src/domain/documents';
 import { amountDoc, CURRENCY } from '../balance';
 import { refusal } from '../refusal';
-import { docRef, fieldsOf } from '../stored';
+import { docRef, parseFields } from '../stored';
 import { decision } from './decision';
 import { earlierVerdict, verdict } from './verdict';
 
@@ -23,9 +23,9 @@ const credit = async (
     transaction.get(balanceRef.collection('credits').doc(paymentId)),
   ]);
   if (balance.exists) {
-    fieldsOf(balance, amountDoc);
+    parseFields(balance, amountDoc);
   }
-  const credited = entry.exists ? fieldsOf(entry, amountDoc).amountMinor : 0;
+  const credited = entry.exists ? parseFields(entry, amountDoc).amountMinor : 0;
   transaction.set(entry.ref, { amountMinor, at }).set(
     balanceRef,
     {

@@ -1,6 +1,10 @@
 import { union } from 'es-toolkit';
 import { LIMITS } from '../../../../src/domain/limits';
-import { DEFAULT_ZONE, dayOf, inZone } from '../../../../src/domain/time';
+import {
+  DEFAULT_ZONE,
+  getCalendarDay,
+  inZone,
+} from '../../../../src/domain/time';
 import type { Derivation } from '../derivation';
 import type { RosterDoc, Source } from '../sourceDocs';
 import { inNameOrder } from './nameOrder';
@@ -75,7 +79,7 @@ const rosterOf = (
     groupId: session.groupId,
     groupName: group.name,
     startsAt: session.startsAt,
-    day: dayOf(session.startsAt, zone),
+    day: getCalendarDay(session.startsAt, zone),
     opensAt: inZone(session.startsAt, zone).startOf('day').valueOf(),
     students,
     studentIds: students.map(({ id }) => id),

@@ -1,6 +1,6 @@
 import { countBy, identity } from 'es-toolkit';
 import { sessionDoc } from '../../../../src/domain/documents';
-import { DEFAULT_ZONE, dayOf } from '../../../../src/domain/time';
+import { DEFAULT_ZONE, getCalendarDay } from '../../../../src/domain/time';
 import { derivedRow } from '../derivation';
 import { groupNameOf } from './slots';
 
@@ -24,7 +24,10 @@ export const sessions = derivedRow('sessions', {
     session,
     { groupName, branch, mentor, register, lessons, roster, taker },
   ) => {
-    const day = dayOf(session.startsAt, branch?.timeZone ?? DEFAULT_ZONE);
+    const day = getCalendarDay(
+      session.startsAt,
+      branch?.timeZone ?? DEFAULT_ZONE,
+    );
     const cancelled = session.status === 'cancelled';
     const rosterSize = roster.studentIds.length;
     const {

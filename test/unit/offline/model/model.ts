@@ -26,7 +26,7 @@ export interface Save extends Change {
   writeCountAtDeletion?: number;
 }
 
-export interface DraftEdit extends Change {
+interface DraftEdit extends Change {
   /** Undefined if the edit discards the draft. */
   draft: unknown;
 }

@@ -18,9 +18,9 @@ const RECOVERY_TIMEOUT_MS = 12 * MINUTE;
 const RECOVERY_INTERVAL_MS = 30 * SECOND;
 
 const updateModel = ({ simulation, model }: Context) => {
-  const { currentUserId } = simulation.auth;
-  if (currentUserId && currentUserId === model.signingInUserId) {
-    model.authenticatedUserId = currentUserId;
+  const { getAuthUserId } = simulation.auth;
+  if (getAuthUserId && getAuthUserId === model.signingInUserId) {
+    model.authenticatedUserId = getAuthUserId;
   }
   for (const entry of listVisibleEntries(simulation)) {
     const save = model.saves[getWorkSaveId(entry)];

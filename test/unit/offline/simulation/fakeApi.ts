@@ -30,7 +30,7 @@ export const setBackend = (nextBackend: Backend) => {
 const getCallerId = async () => {
   const { auth } = backend;
   await auth.initialization;
-  return auth.currentUserId;
+  return auth.getAuthUserId;
 };
 
 const sendRequest = (name, timeoutMs, execute) =>
@@ -87,7 +87,7 @@ export const identity = {
   proveIdentity: email =>
     request(() => backend.auth.signIn(email), SIGN_IN_TIMEOUT_MS),
   dropIdentity: async () => backend.auth.signOut(),
-  currentUserId: () => backend.auth.currentUserId,
+  getAuthUserId: () => backend.auth.getAuthUserId,
   watchIdentity: (onUserChange, onTokenChange) =>
     backend.auth.subscribe(onUserChange, onTokenChange),
 };

@@ -10,7 +10,7 @@ export interface Keychain {
  * the start-up request settles, and sign-in, sign-out and tokens all wait for it.
  */
 export class FakeAuth {
-  currentUserId: string | null = null;
+  getAuthUserId: string | null = null;
   readonly initialization: Promise<void>;
   private onUserChange = noop;
   private onTokenChange = noop;
@@ -24,7 +24,7 @@ export class FakeAuth {
       ? scheduler.enqueue('network', 'initializeAuth', noop).catch(noop)
       : Promise.resolve();
     this.initialization = startupRequest.then(() => {
-      this.currentUserId = storedUserId;
+      this.getAuthUserId = storedUserId;
     });
   }
 
@@ -49,14 +49,14 @@ export class FakeAuth {
 
   private async setUser(userId: string | null) {
     await this.initialization;
-    const hasUserChanged = userId !== this.currentUserId;
-    this.currentUserId = userId;
+    const hasUserChanged = userId !== this.getAuthUserId;
+    this.getAuthUserId = userId;
     this.keychain.userId = userId;
     this.notifyListeners(hasUserChanged);
   }
 
   private notifyListeners(hasUserChanged: boolean) {
-    if (this.currentUserId) {
+    if (this.getAuthUserId) {
       this.onTokenChange();
     }
     if (hasUserChanged) {

@@ -58,7 +58,7 @@ const denyUnless = (condition: unknown) => {
   }
 };
 
-export const getOpeningTime = ({ startsAt }: Session) =>
+const getOpeningTime = ({ startsAt }: Session) =>
   inZone(startsAt, DEFAULT_ZONE).startOf('day').valueOf();
 
 const buildUser = (...extraPermissions: string[]): UserRecord => ({

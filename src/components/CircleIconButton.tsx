@@ -36,7 +36,7 @@ interface Props {
   busy?: boolean;
 }
 
-export const RoundButton = ({
+export const CircleIconButton = ({
   icon,
   label,
   onPress,

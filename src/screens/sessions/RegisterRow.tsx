@@ -21,7 +21,7 @@ interface Props {
   missed: boolean;
 }
 
-export const MarkRow = memo(({ student, mark, onMark, missed }: Props) => {
+export const RegisterRow = memo(({ student, mark, onMark, missed }: Props) => {
   const { t } = useTranslation();
   const booked = student.booked && t('register.booked');
   if (!onMark) {
