@@ -3,7 +3,7 @@ import { loadRow } from '../../api/reads';
 import type { Access } from '../../domain/calls';
 import { failedFor, Failure } from '../../domain/failure';
 import type { Permission } from '../../domain/permissions';
-import type { Collection } from '../../domain/rows';
+import type { Collection, FeedbackItem } from '../../domain/rows';
 import { atBranch, may } from '../../domain/viewer';
 
 export interface Sender {
