@@ -8,6 +8,8 @@ const inNode = name => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // Most suites wait on the emulators, so two workers are faster even on two cores.
+  maxWorkers: 2,
   projects: [
     {
       ...inNode('unit'),

@@ -20,7 +20,12 @@ export const findChromium = () => {
   const { CHROMIUM } = process.env;
   const names = CHROMIUM
     ? [CHROMIUM]
-    : ['chromium', 'chromium-browser', 'google-chrome'];
+    : [
+        'chromium-headless-shell',
+        'chromium',
+        'chromium-browser',
+        'google-chrome',
+      ];
   const found = names.map(onPath).find(Boolean);
   if (!found) {
     throw new Error(

@@ -128,7 +128,11 @@ const table = {
   decidePayment: {
     permission: 'payment.decide',
     takes: z.discriminatedUnion('decision', [
-      reasonOptional('confirmed').extend(paymentFrom),
+      reasonOptional('confirmed').extend({
+        ...paymentFrom,
+        /** The amount that the caller saw. If it is given and differs, the call is refused. */
+        expectedAmountMinor: z.int().nullish(),
+      }),
       withReason('flagged').extend(paymentFrom),
     ]),
     gives: receipt,

@@ -24,8 +24,7 @@ export type FailureReason =
   | 'bad-email'
   | 'no-password'
   | 'too-many-tries'
-  | 'disabled'
-  | 'unexpected';
+  | 'disabled';
 
 /** The one kind of error that screens see. */
 export class Failure extends Error {

@@ -21,7 +21,9 @@ const list = <C extends Collection>(
   collection: C,
   anyOf: Clause[][],
   orderBy: string[],
-  rest: Partial<Pick<Selection, 'direction' | 'pageSize'>> = {},
+  rest: Partial<
+    Pick<Selection, 'direction' | 'pageSize' | 'loadsAllPages'>
+  > = {},
 ): Selection<C> => ({
   collection,
   anyOf,
@@ -60,6 +62,7 @@ const sameDay =
 export const sessionsOn = (viewer: Viewer, at: number) =>
   list('sessions', taught(viewer, sameDay('derived.day', at)), ['startsAt'], {
     pageSize: DAY_PAGE,
+    loadsAllPages: true,
   });
 
 export const rostersOn = (viewer: Viewer, at: number) =>
@@ -88,7 +91,7 @@ export const untakenSessions = (viewer: Viewer, at: number) =>
       ['derived.untakenDay', '<=', getCalendarDay(at, timeZone)],
     ]),
     ['derived.untakenDay', 'startsAt'],
-    { direction: 'desc', pageSize: DAY_PAGE },
+    { direction: 'desc', pageSize: DAY_PAGE, loadsAllPages: true },
   );
 
 /** A group's first few sessions from the start of today. */

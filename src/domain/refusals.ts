@@ -22,6 +22,8 @@ export const REFUSAL_CODES = {
   'too-many-branches': 'failed-precondition',
   malformed: 'failed-precondition',
   busy: 'failed-precondition',
+  'amount-changed': 'failed-precondition',
+  unexpected: 'internal',
 } as const;
 export type RefusalReason = keyof typeof REFUSAL_CODES;
 

@@ -38,6 +38,7 @@ const slot = z.object({
   room: z.string(),
   startsAt: instant,
   endsAt: instant,
+  cancelled: z.literal(true).optional(),
 });
 export type Slot = z.output<typeof slot>;
 

@@ -17,6 +17,8 @@ export interface Selection<C extends Collection = Collection> {
   orderBy: readonly string[];
   direction: 'asc' | 'desc';
   pageSize: number;
+  /** For a list that the app re-sorts or filters, and so cannot show correctly from its first page alone. */
+  loadsAllPages?: boolean;
 }
 
 const fieldOf = (row: object, field: string): unknown =>

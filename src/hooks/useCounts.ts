@@ -31,8 +31,8 @@ export const useCounts = () => {
 /** How many wait in a queue: its rows if all are loaded, or else the server's count. */
 export const useTotal = (
   name: QueueName,
-  { rows, more }: { rows: unknown[]; more: unknown },
+  { rows, isComplete }: { rows: unknown[]; isComplete: boolean },
 ): number => {
-  const counted = useCounts().countOf(name) ?? 0;
-  return more ? Math.max(counted, rows.length) : rows.length;
+  const serverCount = useCounts().countOf(name) ?? 0;
+  return isComplete ? rows.length : Math.max(serverCount, rows.length);
 };

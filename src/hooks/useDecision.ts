@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import { accessDiffers } from '../access/permissionMap';
 import { callServer, newOperationId } from '../api/callables';
@@ -12,16 +13,25 @@ import { ROW_AFTER, type DecidedRow } from '../domain/decisions';
 import { failedFor, Failure, questionsAccess } from '../domain/failure';
 import { may } from '../domain/viewer';
 import { wordFailure } from '../i18n/wordFailure';
+import { markItemAlertsRead } from '../notifications/inbox';
 import { applyChange, placeRow, rereadAll } from '../offline/knownRows';
 import { say } from '../utils/toasts';
 import { useAccess, useDesk } from './useDesk';
 
-type Input<N extends DecisionName> = Omit<Takes[N], 'id' | 'operationId'> & {
+/** The conditional applies `Omit` to each member of a union. */
+type WithoutIds<T> = T extends unknown ? Omit<T, 'id' | 'operationId'> : never;
+
+type Input<N extends DecisionName> = WithoutIds<Takes[N]> & {
   operationId?: string;
 };
 
-/** `moot`: someone else got there first, so there is nothing left to decide. */
-export type Outcome = 'done' | 'moot' | 'failed';
+interface Attempt<N extends DecisionName> {
+  input: Input<N>;
+  operationId: string;
+}
+
+/** `conflict`: the item was already decided or deleted. */
+export type Outcome = 'done' | 'conflict' | 'failed';
 
 /**
  * The one path of every decision: it asks the server, tells the user how it went,
@@ -36,39 +46,47 @@ export const useDecision = <N extends DecisionName>(
   const granted = useAccess();
   const { permission } = CALLS[name];
   const collection = DECISIONS[name];
-  /** Unanswered attempts keep their id, so that trying again acts once. */
-  const operationIds = useRef(new Map<string, string>()).current;
-  const underWay = useRef(new Map<string, Input<N>>()).current;
-  const [pending, setPending] = useState(() => new Map(underWay));
+  /** By row id, the last attempt that did not succeed. Repeating its input reuses its operation id. */
+  const lastAttempts = useRef(new Map<string, Attempt<N>>()).current;
+  const inFlight = useRef(new Map<string, Input<N>>()).current;
+  const [pending, setPending] = useState(() => new Map(inFlight));
 
-  const ask = async (row: DecidedRow<N>, input: Input<N>) => {
+  const sendDecision = async (row: DecidedRow<N>, input: Input<N>) => {
     if (!reachable.getState()) {
       void recheckAccess();
       throw new Failure('offline');
     }
-    const attempt = JSON.stringify([row.id, input]);
-    const operationId = operationIds.get(attempt) ?? newOperationId();
-    operationIds.set(attempt, operationId);
-    const sent = CALLS[name].takes.parse({ id: row.id, operationId, ...input });
-    const receipt = await callServer(name, sent);
-    operationIds.delete(attempt);
-    const me = access.getState();
-    const author = { id: me.userId, name: me.profile.displayName };
+    const lastAttempt = lastAttempts.get(row.id);
+    const operationId =
+      lastAttempt && isEqual(lastAttempt.input, input)
+        ? lastAttempt.operationId
+        : newOperationId();
+    lastAttempts.set(row.id, { input, operationId });
+    const request = CALLS[name].takes.parse({
+      id: row.id,
+      operationId,
+      ...input,
+    });
+    const receipt = await callServer(name, request);
+    lastAttempts.delete(row.id);
+    const viewer = access.getState();
+    const author = { id: viewer.userId, name: viewer.profile.displayName };
     await applyChange(
       client,
-      me,
+      viewer,
       collection,
-      ROW_AFTER[name](row, sent, receipt, author),
+      ROW_AFTER[name](row, request, receipt, author),
     );
   };
 
-  const explain = async (error: unknown) => {
-    const before = access.getState();
+  /** Reloads what `error` shows to be outdated, and returns the failure to display. */
+  const handleError = async (error: unknown) => {
     if (questionsAccess(error)) {
       await recheckAccess();
-    }
-    if (accessDiffers(before, access.getState())) {
-      return new Failure('access-changed');
+      // `granted` is the map with which the tapped control was rendered.
+      if (accessDiffers(granted, access.getState())) {
+        return new Failure('access-changed');
+      }
     }
     if (!failedFor(error, 'offline')) {
       void rereadAll(client, collection);
@@ -76,33 +94,38 @@ export const useDecision = <N extends DecisionName>(
     return error;
   };
 
+  const completeItem = (id: string) => {
+    markItemAlertsRead(client, access.getState(), collection, id);
+    onSettled?.();
+  };
+
   const decide = async (
     row: DecidedRow<N>,
     input: Input<N>,
     doneText?: string,
   ): Promise<Outcome> => {
-    if (underWay.has(row.id)) {
+    if (inFlight.has(row.id)) {
       return 'failed';
     }
-    setPending(new Map(underWay.set(row.id, input)));
+    setPending(new Map(inFlight.set(row.id, input)));
     try {
-      await ask(row, input);
+      await sendDecision(row, input);
       say(doneText ? { title: doneText, done: true } : null);
-      onSettled?.();
+      completeItem(row.id);
       return 'done';
     } catch (error) {
-      say(wordFailure(await explain(error)));
+      say(wordFailure(await handleError(error)));
       if (
         !failedFor(error, 'already-handled', 'already-decided', 'not-found')
       ) {
         return 'failed';
       }
       placeRow(client, collection, row.id, null);
-      onSettled?.();
-      return 'moot';
+      completeItem(row.id);
+      return 'conflict';
     } finally {
-      underWay.delete(row.id);
-      setPending(new Map(underWay));
+      inFlight.delete(row.id);
+      setPending(new Map(inFlight));
     }
   };
 

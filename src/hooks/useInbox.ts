@@ -1,12 +1,17 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { alertsOf } from '../domain/lists';
 import type { AlertKind } from '../domain/rows';
 import { SECOND } from '../domain/time';
-import { checkInbox, markAsRead } from '../notifications/inbox';
+import {
+  checkInbox,
+  markAsRead,
+  type InboxCheck,
+} from '../notifications/inbox';
 import type { PushMessage } from '../notifications/PushChannel';
 import { rowsOf } from '../offline/knownRows';
 import { listQuery } from '../offline/queries';
+import { serverNow } from '../utils/clock';
 import { useAccess, useAccount, useDesk } from './useDesk';
 
 /** Leaves three seconds for the follow-up requests, so new work shows within 30. */
@@ -24,17 +29,24 @@ export const useUnread = () => {
   );
 };
 
-/** Opening an item reads its alerts. */
+/** Marks an item's alerts read while its screen is open. */
 export const useSeen = (kind: AlertKind, itemId: string): void => {
   const { client } = useDesk();
   const unread = useUnread();
+  // A later room change stays unread, because on this screen it changes only the subtitle.
+  const [cutoff] = useState(() => (kind === 'room' ? serverNow() : Infinity));
   useEffect(
     () =>
       markAsRead(
         client,
-        unread.filter(alert => alert.kind === kind && alert.itemId === itemId),
+        unread.filter(
+          alert =>
+            alert.kind === kind &&
+            alert.itemId === itemId &&
+            alert.createdAt <= cutoff,
+        ),
       ),
-    [client, unread, kind, itemId],
+    [client, unread, kind, itemId, cutoff],
   );
 };
 
@@ -44,7 +56,12 @@ export const useArrivals = (onPushTapped: (message: PushMessage) => void) => {
   const { push } = useAccount();
   const { data, refetch } = useQuery({
     queryKey: ['inbox', 'check'],
-    queryFn: () => checkInbox(client, access.getState()),
+    queryFn: ({ queryKey }) =>
+      checkInbox(
+        client,
+        access.getState(),
+        client.getQueryData<InboxCheck>(queryKey),
+      ),
     refetchInterval: POLL_INTERVAL,
     staleTime: 0,
     retry: false,
@@ -60,5 +77,5 @@ export const useArrivals = (onPushTapped: (message: PushMessage) => void) => {
   });
   useEffect(() => push?.onMessage(message => onPush(message)), [push]);
 
-  return data;
+  return data?.newAlerts;
 };

@@ -6,25 +6,53 @@ import {
 import { useEffect, useMemo } from 'react';
 import type { Collection } from '../domain/rows';
 import { selects, type Selection } from '../domain/selection';
+import { SECOND } from '../domain/time';
 import type { Viewer } from '../domain/viewer';
 import { keepFirstPage, rowsOf } from '../offline/knownRows';
-import { listQuery, STALE_AFTER } from '../offline/queries';
+import { listQuery, STALE_AFTER, type ListPage } from '../offline/queries';
+import { serverNow } from '../utils/clock';
 import { useAccess, useViewer } from './useDesk';
 import { useLoadState } from './useLoadState';
 import { useNow } from './useNow';
 
 interface Options<C extends Collection> {
-  /** A list that holds these rows among others. Until this one loads, they come from there. */
-  within?: Selection<C>;
+  /** A cached superset of `selection`, which supplies the rows until this list has its own. */
+  parent?: Selection<C>;
   enabled?: boolean;
-  /** For a list that only supports a screen: it is read again when stale, not at each opening. */
-  aside?: boolean;
+  /** For a list that is not its screen's subject: it reloads when stale, not on every mount. */
+  isSecondary?: boolean;
 }
+
+/** The rows of `parentPage` that match `selection`, or undefined if `ownPage` is the better source. */
+const getFallbackPage = <C extends Collection>(
+  selection: Selection<C>,
+  ownPage: ListPage<C> | undefined,
+  parentPage: ListPage<C> | undefined,
+) => {
+  if (!parentPage) {
+    return undefined;
+  }
+  if (
+    ownPage &&
+    (ownPage.rows.length > 0 || ownPage.savedAt >= parentPage.savedAt)
+  ) {
+    return undefined;
+  }
+  const rows = parentPage.rows.filter(row => selects(selection, row));
+  // No match in an incomplete parent does not mean that the list is empty.
+  return rows.length > 0 || !parentPage.next
+    ? { ...parentPage, rows }
+    : undefined;
+};
+
+/** Counts from `savedAt`, because every local update of a list restarts its interval. */
+const getRefetchDelay = (savedAt: number) =>
+  Math.max(SECOND, savedAt + STALE_AFTER - serverNow());
 
 /** A cached, paged list: what the phone knows at once, and the server's answer after it. */
 export const useList = <C extends Collection>(
   selection: Selection<C>,
-  { within, enabled = true, aside }: Options<C> = {},
+  { parent, enabled = true, isSecondary = false }: Options<C> = {},
 ) => {
   const client = useQueryClient();
   const options = listQuery(selection);
@@ -32,14 +60,12 @@ export const useList = <C extends Collection>(
     ...options,
     enabled,
     // Zero reloads the list on mount and whenever a filter changes `selection`.
-    staleTime: aside ? STALE_AFTER : 0,
-    placeholderData: () => {
-      const page =
-        within && client.getQueryData(listQuery(within).queryKey)?.pages[0];
-      const rows = page?.rows.filter(row => selects(selection, row)) ?? [];
-      return page && (rows.length > 0 || !page.next)
-        ? { pages: [{ ...page, rows, next: null }], pageParams: [null] }
-        : undefined;
+    staleTime: isSecondary ? STALE_AFTER : 0,
+    refetchInterval: ({ state }) => {
+      const firstPage = state.data?.pages[0];
+      return firstPage && !state.error
+        ? getRefetchDelay(firstPage.savedAt)
+        : STALE_AFTER;
     },
   });
   const {
@@ -50,26 +76,41 @@ export const useList = <C extends Collection>(
     fetchNextPage,
   } = query;
   const data = enabled ? query.data : undefined;
-  const rows = useMemo(() => (data ? rowsOf(data) : []), [data]);
-  const hash = hashKey(options.queryKey);
+  const ownRows = useMemo(() => (data ? rowsOf(data) : []), [data]);
+  const fallbackPage = getFallbackPage(
+    selection,
+    data?.pages[0],
+    parent && client.getQueryData(listQuery(parent).queryKey)?.pages[0],
+  );
+  const queryHash = hashKey(options.queryKey);
 
-  // A refresh reads each loaded page in turn, so it starts from one.
-  useEffect(() => () => keepFirstPage(client, hash), [client, hash]);
+  // A refetch requests every loaded page in sequence, so the later pages are dropped first.
+  useEffect(() => {
+    if (!isSecondary) {
+      return () => keepFirstPage(client, queryHash);
+    }
+  }, [client, queryHash, isSecondary]);
   const refetch = () => {
-    keepFirstPage(client, hash);
+    keepFirstPage(client, queryHash);
     return query.refetch();
   };
 
-  const drained = rows.length === 0 && hasNextPage && !isFetching && !isError;
+  const needsNextPage = ownRows.length === 0 || selection.loadsAllPages;
+  const shouldFetchNextPage =
+    enabled && needsNextPage && hasNextPage && !isFetching && !isError;
   useEffect(() => {
-    if (drained) {
-      void fetchNextPage();
+    if (shouldFetchNextPage) {
+      void fetchNextPage({ cancelRefetch: false });
     }
-  }, [drained, fetchNextPage]);
+  }, [shouldFetchNextPage, fetchNextPage]);
 
   return {
-    rows,
-    load: useLoadState({ ...query, refetch }, data?.pages[0]?.savedAt ?? null),
+    rows: fallbackPage?.rows ?? ownRows,
+    isComplete: fallbackPage ? !fallbackPage.next : !hasNextPage,
+    load: useLoadState(
+      { ...query, refetch },
+      (fallbackPage ?? data?.pages[0])?.savedAt ?? null,
+    ),
     more: hasNextPage ? () => fetchNextPage({ cancelRefetch: false }) : null,
     loadingMore: isFetchingNextPage,
   };
@@ -82,6 +123,6 @@ export const useBranchList = <C extends Collection>(
 ) => {
   const now = useNow();
   return useList(narrow(select(useViewer(), now)), {
-    within: select(useAccess(), now),
+    parent: select(useAccess(), now),
   });
 };

@@ -1,4 +1,6 @@
+import { Failure } from '../domain/failure';
 import { marksAhead } from '../domain/register';
+import type { LoadState } from '../utils/loadState';
 import { together } from './useLoadState';
 import { useSavedWork } from './useOutbox';
 import { useRow } from './useRow';
@@ -22,6 +24,16 @@ export const useRegister = (
 
   const unread = !!summary && !marks;
 
+  // The roster's trigger may not have run yet.
+  const rosterLoad: LoadState =
+    roster.row === null
+      ? {
+          ...roster.load,
+          freshness: 'failed',
+          failure: new Failure('not-ready'),
+        }
+      : roster.load;
+
   return {
     session: session.row,
     students: unread ? undefined : roster.row?.students,
@@ -30,7 +42,7 @@ export const useRegister = (
     entry,
     load: together(
       session.load,
-      roster.load,
+      rosterLoad,
       ...(unread || register.row ? [register.load] : []),
     ),
   };

@@ -39,6 +39,6 @@ export const useRow = <C extends Collection>(
     // The row is read from the whole cache, not from this query's result.
     notifyOnChangeProps: 'all',
   });
-  const known = enabled ? knownRow(client, collection, id) : undefined;
+  const known = knownRow(client, collection, id);
   return { row: known?.row, load: useLoadState(query, known?.savedAt ?? null) };
 };

@@ -110,6 +110,7 @@ export const en = {
     malformed:
       'This record is incomplete. Ask the school’s administrator to fix it.',
     busy: 'The server is busy. Try again in a moment.',
+    'amount-changed': 'The amount has changed. Check it, then confirm again.',
     'later-day': 'Attendance opens on the day of the session',
     'register-taken': 'Someone else took this register first',
     'newer-save': 'You saved a newer version on another phone',
@@ -173,6 +174,8 @@ export const en = {
   sessions: {
     one: 'Session',
     room: 'Room {{name}}',
+    unsaved: 'Not saved',
+    cancelled: 'Session cancelled',
     notTaken: 'Not taken',
     phase: {
       now: 'Now',
@@ -293,6 +296,9 @@ export const en = {
     close: 'Close',
     closed: 'Ticket closed',
     quick: 'Quick replies',
+    unsentReply: 'Your reply is not sent yet',
+    sendAndClose: 'Send and close',
+    closeWithoutSending: 'Close without sending',
     quickReplies: [
       'Thank you for writing. I am checking this now.',
       'I have asked the branch and will write back soon.',

@@ -118,6 +118,7 @@ export const uz: Wording = {
     malformed:
       'Bu yozuv toʻliq emas. Maktab administratoridan tuzatishni soʻrang.',
     busy: 'Server band. Birozdan keyin qayta urining.',
+    'amount-changed': 'Summa oʻzgardi. Uni tekshirib, qayta tasdiqlang.',
     'later-day': 'Davomat dars kuni ochiladi',
     'register-taken': 'Bu davomatni boshqa xodim oldinroq olgan',
     'newer-save': 'Boshqa telefonda yangiroq nusxasini saqlagansiz',
@@ -182,6 +183,8 @@ export const uz: Wording = {
   sessions: {
     one: 'Dars',
     room: '{{name}}-xona',
+    unsaved: 'Saqlanmagan',
+    cancelled: 'Dars bekor qilingan',
     notTaken: 'Olinmagan',
     phase: {
       now: 'Hozir',
@@ -302,6 +305,9 @@ export const uz: Wording = {
     close: 'Yopish',
     closed: 'Murojaat yopildi',
     quick: 'Tayyor javoblar',
+    unsentReply: 'Javobingiz hali yuborilmagan',
+    sendAndClose: 'Yuborish va yopish',
+    closeWithoutSending: 'Yubormasdan yopish',
     quickReplies: [
       'Murojaatingiz uchun rahmat. Hozir tekshiryapman.',
       'Filialdan soʻradim, tez orada javob yozaman.',

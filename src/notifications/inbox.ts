@@ -4,34 +4,58 @@ import { loadFirstId } from '../api/reads';
 import { writeAlertsRead } from '../api/writes';
 import { alertsOf } from '../domain/lists';
 import { ALERTS, waitingIn } from '../domain/queues';
-import type { StaffAlert } from '../domain/rows';
+import type { Collection, StaffAlert } from '../domain/rows';
 import type { Viewer } from '../domain/viewer';
 import { placeRow, rereadAll, rowsOf } from '../offline/knownRows';
 import { listQuery } from '../offline/queries';
 import { serverNow } from '../utils/clock';
 
+export interface InboxCheck {
+  /** The alerts that this check and earlier ones have processed, newest first. */
+  processedIds: string[];
+  newAlerts: StaffAlert[];
+}
+
+const getCachedAlerts = (client: QueryClient, viewer: Viewer) => {
+  const list = client.getQueryData(listQuery(alertsOf(viewer)).queryKey);
+  return list && rowsOf(list);
+};
+
+const getItemCollection = ({ kind }: StaffAlert, viewer: Viewer) =>
+  waitingIn(ALERTS[kind].queue, viewer, serverNow()).collection;
+
 /**
- * Asks for the newest alert alone, which costs one read. Only if that is new does it
- * reload the inbox and the queues concerned. Resolves to the alerts that are new.
+ * Requests only the newest alert, which costs one read. If `previousCheck` has not
+ * processed it, reloads the inbox and the queues concerned.
  */
 export const checkInbox = async (
   client: QueryClient,
   viewer: Viewer,
-): Promise<StaffAlert[]> => {
-  const inbox = listQuery(alertsOf(viewer));
-  const before = client.getQueryData(inbox.queryKey);
-  const known = before ? rowsOf(before).map(({ id }) => id) : null;
-  if (known && (await loadFirstId(alertsOf(viewer))) === (known[0] ?? null)) {
-    return [];
+  previousCheck: InboxCheck | undefined,
+): Promise<InboxCheck> => {
+  const processedIds =
+    previousCheck?.processedIds ??
+    getCachedAlerts(client, viewer)?.map(({ id }) => id);
+  if (
+    processedIds &&
+    (await loadFirstId(alertsOf(viewer))) === (processedIds[0] ?? null)
+  ) {
+    return { processedIds, newAlerts: [] };
   }
-  const after = await client.infiniteQuery({ ...inbox, staleTime: 0 });
-  const news = rowsOf(after).filter(
-    ({ id, read }) => known && !read && !known.includes(id),
+  const { pages } = await client.infiniteQuery({
+    ...listQuery(alertsOf(viewer)),
+    staleTime: 0,
+  });
+  const alerts = pages[0]?.rows ?? [];
+  const newAlerts = alerts.filter(
+    ({ id }) => processedIds && !processedIds.includes(id),
   );
-  for (const queue of uniq(news.map(({ kind }) => ALERTS[kind].queue))) {
-    void rereadAll(client, waitingIn(queue, viewer, serverNow()).collection);
+  for (const collection of uniq(
+    newAlerts.map(alert => getItemCollection(alert, viewer)),
+  )) {
+    void rereadAll(client, collection);
   }
-  return news;
+  return { processedIds: alerts.map(({ id }) => id), newAlerts };
 };
 
 /** Shows at once. If the server does not hear of it, the alerts come back as unread. */
@@ -46,3 +70,19 @@ export const markAsRead = (client: QueryClient, alerts: StaffAlert[]): void => {
     writeAlertsRead(alerts.map(({ id }) => id)).then(show, noop);
   }
 };
+
+export const markItemAlertsRead = (
+  client: QueryClient,
+  viewer: Viewer,
+  collection: Collection,
+  itemId: string,
+): void =>
+  markAsRead(
+    client,
+    (getCachedAlerts(client, viewer) ?? []).filter(
+      alert =>
+        !alert.read &&
+        alert.itemId === itemId &&
+        getItemCollection(alert, viewer) === collection,
+    ),
+  );

@@ -2,10 +2,14 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { reachable } from '../api/request';
+import { SECOND } from '../domain/time';
 import { createBackoff } from '../utils/backoff';
 
 // NetInfo's own probe asks a third party, which says nothing of our server.
 NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** A connection lost sooner keeps its backoff delay, so one failing request cannot cause a retry loop. */
+const MIN_STABLE_DURATION = 30 * SECOND;
 
 interface Handlers {
   /** Any cheap request; its fate sets `reachable`. */
@@ -23,13 +27,18 @@ export const watchConnection = ({ probe, onReconnect, onReturn }: Handlers) => {
     backoff.later();
   });
 
-  const stopServer = reachable.subscribe(answers => {
-    if (answers) {
-      backoff.reset();
+  let reconnectedAt = 0;
+  const stopServer = reachable.subscribe(isReachable => {
+    if (isReachable) {
+      reconnectedAt = Date.now();
+      backoff.cancel();
       onReconnect();
-    } else {
-      backoff.later();
+      return;
     }
+    if (Date.now() - reconnectedAt > MIN_STABLE_DURATION) {
+      backoff.reset();
+    }
+    backoff.later();
   });
 
   const stopRadio = NetInfo.addEventListener(({ isConnected }) => {

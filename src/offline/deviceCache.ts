@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { pageCursor } from '../api/reads';
 import { CALLS } from '../domain/calls';
 import { ROW_SCHEMAS, type Collection } from '../domain/rows';
-import { DAY } from '../domain/time';
+import { DAY, HOUR } from '../domain/time';
 import type { Shelf } from './shelf';
 
 /** All that may be stored besides the counts. Payments and balances are not here. */
@@ -22,11 +22,11 @@ const STORED = [
 ] as const satisfies Collection[];
 
 /** In characters: under 2 MB even at two bytes each. */
-const MOST_STORED = 900_000;
+const MAX_TOTAL_SIZE = 900_000;
 /** AsyncStorage binds one SQL variable per key, and SQLite before Android 12 allows 999 per statement. */
 const MAX_ENTRY_COUNT = 500;
-/** Counted back from the newest entry, so that days with no signal evict nothing. */
-const LONGEST_UNUSED = 2 * DAY;
+/** Longer than the app stays usable offline. */
+const MAX_ENTRY_AGE = 8 * DAY;
 
 const SCHEMAS = new Map<string, z.ZodType>([
   ['board/counts', z.output(CALLS.boardCounts.gives)],
@@ -68,31 +68,41 @@ export const openDeviceCache = async (shelf: Shelf, client: QueryClient) => {
 
   const drop = (names: string[]) => {
     names.forEach(name => held.delete(name));
-    client.removeQueries({
-      type: 'inactive',
-      predicate: query => names.includes(query.queryHash),
-    });
     return shelf.remove('cache', names).catch(noop);
   };
 
-  const evict = () => {
+  /** Keeps the newest entries and, among those of the same hour, the smallest. */
+  const evictEntries = () => {
+    const now = Date.now();
     const entries = orderBy(
       [...held].map(([name, entry]) => ({ name, ...entry })),
-      ['updatedAt'],
-      ['desc'],
+      [
+        ({ updatedAt }) => Math.floor(Math.abs(now - updatedAt) / HOUR),
+        'size',
+        'updatedAt',
+      ],
+      ['asc', 'asc', 'desc'],
     );
-    const oldest = (entries[0]?.updatedAt ?? 0) - LONGEST_UNUSED;
-    let total = 0;
-    const surplus = entries.filter(({ name, size, updatedAt }, index) => {
-      const fits =
+    let totalSize = 0;
+    const evicted = entries.filter(({ name, size, updatedAt }, index) => {
+      const isKept =
         index < MAX_ENTRY_COUNT &&
-        updatedAt >= oldest &&
-        total + size + name.length <= MOST_STORED;
-      total += fits ? size + name.length : 0;
-      return !fits;
+        now - updatedAt <= MAX_ENTRY_AGE &&
+        totalSize + size + name.length <= MAX_TOTAL_SIZE;
+      totalSize += isKept ? size + name.length : 0;
+      return !isKept;
     });
-    if (surplus.length > 0) {
-      void drop(surplus.map(({ name }) => name));
+    if (evicted.length > 0) {
+      void drop(evicted.map(({ name }) => name));
+      // A recent entry stays in memory, or the prefetch would request it again at once.
+      client.removeQueries({
+        type: 'inactive',
+        fetchStatus: 'idle',
+        predicate: ({ queryKey, queryHash, state }) =>
+          !!schemaOf(queryKey) &&
+          !held.has(queryHash) &&
+          now - state.dataUpdatedAt > HOUR,
+      });
     }
   };
 
@@ -120,7 +130,7 @@ export const openDeviceCache = async (shelf: Shelf, client: QueryClient) => {
       shelf
         .write('cache', name, { updatedAt, value: storedPart(state.data) })
         .then(size => held.set(name, { size, updatedAt }))
-        .then(evict, noop);
+        .then(evictEntries, noop);
     }
   });
 

@@ -16,6 +16,7 @@ export const createBackoff = (task: () => unknown) => {
   };
 
   return {
+    cancel,
     later: () => {
       if (timer === undefined && !stopped) {
         timer = setTimeout(() => {

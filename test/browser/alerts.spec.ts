@@ -3,6 +3,7 @@ import {
   addBooking,
   addBranch,
   addPayment,
+  addReport,
   addStaff,
   addStudent,
   db,
@@ -10,7 +11,12 @@ import {
 import { callerFor } from '../support/callers';
 import { findRequests, waitUntilIdle } from './support/driver';
 import { expect, test } from './support/fixtures';
-import { createBookings, expectDocument } from './support/school';
+import {
+  createBookings,
+  createRunningClass,
+  expectDocument,
+  updateDocument,
+} from './support/school';
 
 /** Resolves to the push payload of `recipient`'s first alert, once the trigger has stored it. */
 const waitForAlert = async recipient => {
@@ -132,4 +138,36 @@ test('without a push channel, Me says that alerts arrive in the app', async ({
   await phone.openTab('Me');
   await expect(phone.getText(/^Alerts arrive in the app/)).toBeVisible();
   await expect(phone.getText(/Settings/)).toHaveCount(0);
+});
+
+test('deciding an item from its list marks its alert read', async ({
+  openAppAs,
+}) => {
+  const branch = await addBranch();
+  const moderator = await addStaff('moderator', branch);
+  await expectDocument('permissionMaps', moderator.id, { version: 1 });
+  await addReport({ branchId: branch.id, preview: 'A report with an alert' });
+  const { alertId } = await waitForAlert(moderator);
+  const phone = await openAppAs(moderator);
+  await expect(phone.getButton('Alerts, 1 unread')).toBeVisible();
+  await phone.openTile('moderation');
+  await phone
+    .getRow('A report with an alert')
+    .getByRole('button', { name: 'Approve' })
+    .tap();
+  await expectDocument('alerts', alertId, { read: true });
+});
+
+test('a room change shows its banner while that session is open', async ({
+  openAppAs,
+}) => {
+  const { mentor, session } = await createRunningClass();
+  const phone = await openAppAs(mentor);
+  await phone.tapButton('Take attendance');
+  await waitUntilIdle(phone);
+  await updateDocument('sessions', session, { room: '305' });
+  await phone.push.emit(await waitForAlert(mentor));
+  await expect(phone.page.getByTestId('arrival')).toContainText('Room 305');
+  await phone.goBack();
+  await expect(phone.getButton('Alerts, 1 unread')).toBeVisible();
 });

@@ -1,9 +1,11 @@
-import { read } from '../support/panel';
+import { addSession, put, read } from '../support/panel';
+import { waitUntilCached, waitUntilIdle } from './support/driver';
 import { expect, test } from './support/fixtures';
 import { openOfflineMentor, saveRegister } from './support/mentor';
 import {
   createRunningClass,
   expectDocument,
+  getDateInHours,
   updateDocument,
   waitForDerived,
 } from './support/school';
@@ -84,4 +86,30 @@ test('a Submit whose response is lost succeeds on the automatic retry', async ({
   await phone.openTab('Me');
   await expect(phone.getText('What you can do')).toBeVisible();
   await expect(phone.getText('Waiting to send')).toHaveCount(0);
+});
+
+test('an owed form of an earlier day opens offline, though it was never opened online', async ({
+  openAppAs,
+}) => {
+  const { mentor, group } = await createRunningClass(2);
+  const session = await addSession(group, { startsAt: getDateInHours(-48) });
+  const marks = Object.fromEntries(group.studentIds.map(id => [id, 'present']));
+  const { id, groupId, branchId, startsAt } = session;
+  await put('registers', {
+    id,
+    groupId,
+    branchId,
+    startsAt,
+    marks,
+    markedBy: mentor.id,
+    markedAt: startsAt,
+  });
+  await expectDocument('feedback', id, { derived: { students: [{}, {}] } });
+  const phone = await openAppAs(mentor);
+  await waitUntilCached(phone, 'feedback', id);
+
+  await phone.setAirplaneMode(true);
+  await openFeedbackForm(phone);
+  await waitUntilIdle(phone);
+  await expect(phone.getRadio('5 · Student 001')).toBeVisible();
 });

@@ -8,7 +8,11 @@ import {
 } from '../support/panel';
 import { waitUntilIdle } from './support/driver';
 import { expect, test } from './support/fixtures';
-import { expectDocument, waitForDerived } from './support/school';
+import {
+  expectDocument,
+  updateDocument,
+  waitForDerived,
+} from './support/school';
 
 const OPENING_BALANCE = 7_654_300;
 
@@ -133,4 +137,19 @@ test('a slow search response does not replace a later one', async ({
   await waitUntilIdle(phone);
   await expect(phone.getButton(/^Xurshid/)).toBeVisible();
   await expect(phone.getButton(/^Otabek/)).toHaveCount(0);
+});
+
+test('Confirm is refused if the amount changed after it was shown', async ({
+  openAppAs,
+}) => {
+  const { phone, payment, student } = await openFinance(openAppAs);
+  await openPayment(phone);
+  await waitUntilIdle(phone);
+  await updateDocument('paymentItems', payment, { amountMinor: 900_000_000 });
+  await phone.tapSheetButton('Confirm');
+  await expect(phone.toast).toContainText('The amount has changed');
+  await expect(phone.sheet).toContainText('9,000,000 UZS');
+  await expectDocument('balances', student.id, {
+    amountMinor: OPENING_BALANCE,
+  });
 });

@@ -77,3 +77,15 @@ test('a rejection after a colleague’s approval is refused, and the approval st
   );
   await expectDocument('moderationItems', items[0].id, { status: 'approved' });
 });
+
+test('offline, a chip filters the cached rows', async ({ openAppAs }) => {
+  const { branch } = await createItems(
+    { kind: 'question_report' },
+    { kind: 'submission', preview: 'My essay' },
+  );
+  const phone = await openModeration(openAppAs, branch);
+  await phone.setAirplaneMode(true);
+  await phone.selectRadio('Submissions');
+  await waitUntilIdle(phone);
+  await expect(phone.rows).toHaveText([/My essay/]);
+});

@@ -1,5 +1,5 @@
 import { addBooking, addStaff, addStudent, db } from '../support/panel';
-import { findRequests } from './support/driver';
+import { findRequests, waitUntilCached } from './support/driver';
 import { expect, test } from './support/fixtures';
 import { openOfflineMentor, saveRegister } from './support/mentor';
 import {
@@ -161,4 +161,18 @@ test('when storage is full, Save reports it and keeps the marks on screen', asyn
   await expect(phone.toast).toContainText('Your phone could not store this');
   await expect(phone.getRadio('Present · Student 001')).toBeChecked();
   await expect(phone.getButton('Save')).toBeVisible();
+});
+
+test('an unsaved correction is shown on the session’s row until it is undone', async ({
+  openAppAs,
+}) => {
+  const { phone } = await openOfflineMentor(openAppAs);
+  await saveRegister(phone);
+  await phone.selectRadio('Late · Student 002');
+  await phone.goBack();
+  await phone.openTile('sessions');
+  await phone.openRow('Not saved');
+  await phone.selectRadio('Absent · Student 002');
+  await phone.goBack();
+  await expect(phone.getRow('SAT Maths B')).toContainText('Not sent yet');
 });

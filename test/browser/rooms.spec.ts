@@ -45,3 +45,16 @@ test('a room taken after the picker opened is refused', async ({
   await expect(phone.toast).toContainText('That room is taken');
   await expectDocument('sessions', session.id, { room: '204' });
 });
+
+test('refreshing the Board also updates the room on the Now card', async ({
+  openAppAs,
+}) => {
+  const { mentor, session } = await createRunningClass();
+  const phone = await openAppAs(mentor, { hasFakeClock: true });
+  await expect(phone.getText('Room 204')).toBeVisible();
+  await phone.pauseClock();
+  await updateDocument('sessions', session, { room: '305' });
+  await phone.tapButton('Refresh');
+  await phone.advanceClock(1000);
+  await expect(phone.getText('Room 305')).toBeVisible();
+});

@@ -148,3 +148,14 @@ test('a manager reads a ticket without reply or close controls', async ({
   await expect(phone.getField('Reply')).toHaveCount(0);
   await expect(phone.getButton('Close')).toHaveCount(0);
 });
+
+test('Close offers to send an unsent reply first', async ({ openAppAs }) => {
+  const { phone, ticket } = await openTicket(openAppAs);
+  await phone.getField('Reply').fill('Room 204');
+  await phone.tapButton('Close');
+  await phone.tapSheetButton('Send and close');
+  await expectDocument('tickets', ticket.id, {
+    status: 'closed',
+    messages: [{}, { text: 'Room 204' }],
+  });
+});

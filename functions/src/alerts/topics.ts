@@ -6,7 +6,7 @@ import {
   type Slot,
 } from '../../../src/domain/rows';
 import { touches, type Change } from '../derive/change';
-import { slotOf } from '../derive/collections/slots';
+import { createSlot } from '../derive/collections/slots';
 
 export interface Subject {
   itemId: string;
@@ -81,7 +81,7 @@ export const TOPICS: Record<AlertKind, Topic> = {
         itemId: session.id,
         branchId: session.branchId,
         mentorId: session.mentorId,
-        slot: slotOf({ ...session, groupName: derived.groupName }),
+        slot: createSlot({ ...session, groupName: derived.groupName }),
       },
   ),
 };

@@ -1,6 +1,11 @@
 import { toUSVString } from 'node:util';
 import { isPlainObject, mapValues } from 'es-toolkit';
-import { onCall } from 'firebase-functions/https';
+import {
+  HttpsError,
+  onCall,
+  type CallableRequest,
+} from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
 import { defineInt } from 'firebase-functions/params';
 import { z } from 'zod';
 import {
@@ -24,12 +29,21 @@ const replaceLoneSurrogates = (data: unknown) =>
       )
     : data;
 
+/** Without `details.reason`, the client SDK reports a server error and a network failure alike. */
+const rethrowWithReason = (error: unknown): never => {
+  if (error instanceof HttpsError) {
+    throw error;
+  }
+  logger.error('Unhandled error in a callable', error);
+  throw refusal('unexpected', 'Internal server error');
+};
+
 /** A function that answers only staff who hold its permission and send what it takes. */
 export const callable = <Name extends CallName>(
   name: Name,
   answer: (input: Takes[Name], caller: Caller) => Promise<Gives[Name]>,
-) =>
-  onCall<unknown>({ minInstances: warmInstances }, async ({ auth, data }) => {
+) => {
+  const handleRequest = async ({ auth, data }: CallableRequest<unknown>) => {
     const { permission, takes, gives } = CALLS[name];
     if (!auth) {
       throw refusal('signed-out', 'Sign in first');
@@ -43,4 +57,8 @@ export const callable = <Name extends CallName>(
       throw refusal('bad-input', faultsOf(input.error));
     }
     return z.encode(gives, await answer(input.data, caller));
-  });
+  };
+  return onCall<unknown>({ minInstances: warmInstances }, request =>
+    handleRequest(request).catch(rethrowWithReason),
+  );
+};

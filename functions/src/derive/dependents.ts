@@ -16,7 +16,7 @@ export type WatchedCollection =
 type Dependent = [fields: string[], reach: DerivedCollection, find: Finder];
 
 const CONTACT = ['fullName', 'phone'];
-const SLOT = ['groupId', 'room', 'startsAt', 'endsAt'];
+const SLOT = ['groupId', 'room', 'startsAt', 'endsAt', 'derived.cancelled'];
 
 /** Per collection: a change to these fields reaches those documents. */
 export const DEPENDENTS: Record<WatchedCollection, Dependent[]> = {

@@ -50,26 +50,36 @@ export const BalanceScreen = () => {
     />
   );
 
-  const nobody = search.answered ? (
-    <Blank
-      icon="account-search-outline"
-      tone="plain"
-      title={t('balance.nobody')}
-      hint={t('balance.nobodyHint')}
-    />
-  ) : (
-    <NotLoaded load={search.load} />
-  );
+  const isOfflineSearch =
+    !search.answered && search.load.freshness === 'offline';
+  const hasResults = search.students.length > 0;
+  const renderSearchStatus = () => {
+    if (search.answered) {
+      return (
+        !hasResults && (
+          <Blank
+            icon="account-search-outline"
+            tone="plain"
+            title={t('balance.nobody')}
+            hint={t('balance.nobodyHint')}
+          />
+        )
+      );
+    }
+    // Also under local matches, which may lack a namesake until the server responds.
+    return !(isOfflineSearch && hasResults) && <NotLoaded load={search.load} />;
+  };
   const results = (
     <>
-      {!search.answered && search.load.freshness === 'offline' && (
+      {isOfflineSearch && (
         <Notice
           tone="warn"
           icon="cloud-off-outline"
           text={t('balance.offline')}
         />
       )}
-      {search.students.length > 0 ? search.students.map(rowOf) : nobody}
+      {search.students.map(rowOf)}
+      {renderSearchStatus()}
       {search.more && (
         <Txt kind="second" centered>
           {t('balance.more')}

@@ -6,7 +6,7 @@ import { Line } from '../../components/Stack';
 import { queuesOf } from '../../domain/queues';
 import { may } from '../../domain/viewer';
 import { useCounts } from '../../hooks/useCounts';
-import { useAccess, useBranchNames } from '../../hooks/useDesk';
+import { useAccess, useBranchNames, useDesk } from '../../hooks/useDesk';
 import { useFormats } from '../../hooks/useFormats';
 import { useNow } from '../../hooks/useNow';
 import { dotted } from '../../utils/names';
@@ -36,7 +36,20 @@ export const BoardScreen = () => {
   const { t } = useTranslation();
   const access = useAccess();
   const today = useFormats().at().longDay(useNow());
-  const { load, countOf } = useCounts();
+  const { client } = useDesk();
+  const { load: countsLoad, countOf } = useCounts();
+  const load = {
+    ...countsLoad,
+    refresh: () => {
+      const countsRefresh = countsLoad.refresh();
+      // The Now card and the untaken line. The spinner waits only for the counts.
+      void client.invalidateQueries({
+        queryKey: ['sessions', 'list'],
+        type: 'active',
+      });
+      return countsRefresh;
+    },
+  };
   const queues = queuesOf(access);
   return (
     <CountsPage

@@ -34,11 +34,11 @@ const useOwnNextSession = () => {
       sessions.filter(({ mentorId }) => mentorId === access.userId),
       now,
     );
-  const today = useList(sessionsOn(access, now), { aside: true });
+  const today = useList(sessionsOn(access, now), { isSecondary: true });
   const tomorrow = useList(
     sessionsOn(access, nextMidnight(now, zoneOf(access))),
     {
-      aside: true,
+      isSecondary: true,
       enabled:
         today.load.savedAt !== null &&
         !findOwnSession(today.rows) &&

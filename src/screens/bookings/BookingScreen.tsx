@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { dial } from '../../components/dial';
 import { Dock } from '../../components/Dock';
 import { NoItemPage, type ItemScreenProps } from '../../components/NoItem';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
@@ -31,7 +32,7 @@ export const BookingScreen = ({
   const formats = useFormats();
   const branches = useBranchNames();
   const { row: booking, load } = useRow('bookings', id);
-  const queue = useList(pendingBookings(useViewer()), { aside: true });
+  const queue = useList(pendingBookings(useViewer()), { isSecondary: true });
   const total = useTotal('bookings', queue);
   const actions = useBookingActions(useLeave());
   useSeen('booking', id);
@@ -47,14 +48,14 @@ export const BookingScreen = ({
   }
   const { student, slot, branchId } = booking.derived;
   const clock = formats.at(branchId);
-  const place = queue.rows.findIndex(row => row.id === id) + 1;
+  const position = queue.rows.findIndex(row => row.id === id) + 1;
   const pending = booking.status === 'pending';
 
   return (
     <Page
       title={t('bookings.one')}
       subtitle={
-        place > 0 ? t('common.nOfTotal', { n: place, total }) : undefined
+        position > 0 ? t('common.nOfTotal', { n: position, total }) : undefined
       }
       load={load}
       dock={
@@ -87,6 +88,13 @@ export const BookingScreen = ({
           />
         </Card>
         {!pending && <Verdict item={booking} />}
+        {slot.cancelled && (
+          <Notice
+            tone="bad"
+            icon="calendar-remove"
+            text={t('failure.session-cancelled')}
+          />
+        )}
         <Card rows>
           <Row
             leading={<Badge icon="calendar-clock" />}

@@ -40,6 +40,9 @@ const BookingCard = memo(
     const startsIn = slot.startsAt - now;
 
     const renderUrgency = () => {
+      if (slot.cancelled) {
+        return <Pill tone="bad" label={t('sessions.cancelled')} />;
+      }
       if (startsIn <= 0) {
         return (
           <Pill

@@ -7,7 +7,7 @@ import { useSavedWork } from '../../hooks/useOutbox';
 export const useFeedbackItem = (sessionId: string) => {
   const access = useAccess();
   const { rows, load } = useList(feedbackFor(access, sessionId), {
-    within: owedFeedback(access),
+    parent: owedFeedback(access),
   });
   const entry = useSavedWork()('feedback', sessionId);
   const item = rows.find(({ status }) => status === 'owed') ?? rows[0];

@@ -6,6 +6,7 @@ import { Row } from '../../components/Row';
 import { phaseOf } from '../../domain/agenda';
 import { groupSessions, lessonsOn } from '../../domain/lists';
 import type { Group } from '../../domain/rows';
+import { DAY } from '../../domain/time';
 import { atBranch, may } from '../../domain/viewer';
 import { useAccess } from '../../hooks/useDesk';
 import { useFormats } from '../../hooks/useFormats';
@@ -22,13 +23,17 @@ export const GroupAgenda = ({ group }: { group: Group }) => {
   const formats = useFormats();
   const now = useNow();
   const seesSessions = may(access, 'session.read');
-  const sessions = useList(
-    groupSessions(atBranch(access, group.branchId), group.id, now),
-    { enabled: seesSessions },
-  );
+  const viewer = atBranch(access, group.branchId);
+  const sessions = useList(groupSessions(viewer, group.id, now), {
+    enabled: seesSessions,
+    // Yesterday's query also returned today's sessions, and may be the only one cached.
+    parent: groupSessions(viewer, group.id, now - DAY),
+  });
   const lessons = useList(lessonsOn(access, now));
   const topics = lessons.rows
-    .filter(({ groupId }) => groupId === group.id)
+    .filter(
+      ({ groupId, derived }) => groupId === group.id && !derived.slot.cancelled,
+    )
     .map(({ topic }) => topic);
 
   const none = ({ savedAt, freshness }: LoadState) => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Hours } from '../../components/Hours';
+import { Pill } from '../../components/Pill';
 import { RowCard } from '../../components/Row';
 import { lessonsOn } from '../../domain/lists';
 import { useBranchNames, useMay } from '../../hooks/useDesk';
@@ -39,6 +40,11 @@ export const LessonsScreen = () => {
             formats.room(slot.room),
             branches.onRow(branchId),
           )}
+          trailing={
+            slot.cancelled && (
+              <Pill tone="bad" label={t('sessions.cancelled')} />
+            )
+          }
           onPress={
             seesGroups
               ? () => navigation.navigate('Group', { id: groupId })

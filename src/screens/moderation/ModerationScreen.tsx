@@ -66,7 +66,7 @@ export const ModerationScreen = () => {
       title={t('queue.moderation')}
       // The server counts the queue, not each kind.
       subtitle={
-        total > 0 && !(kind && list.more)
+        total > 0 && (!kind || list.isComplete)
           ? t('moderation.waiting', { n: total })
           : undefined
       }

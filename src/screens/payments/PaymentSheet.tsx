@@ -57,7 +57,7 @@ interface Props {
 
 export const PaymentSheet = ({ id, open, onClose }: Props) => {
   const { t } = useTranslation();
-  const { row, load } = useRow('paymentItems', id);
+  const { row, load } = useRow('paymentItems', id, { enabled: open });
   const [flagging, setFlagging] = useState(false);
   const reason = useReason(id);
   const rereadBalances = useRereadBalances();
@@ -111,7 +111,11 @@ export const PaymentSheet = ({ id, open, onClose }: Props) => {
               onPress={() =>
                 decide(
                   payment,
-                  { decision: 'confirmed', from },
+                  {
+                    decision: 'confirmed',
+                    from,
+                    expectedAmountMinor: payment.amountMinor,
+                  },
                   t('payments.confirmed'),
                 )
               }

@@ -5,10 +5,11 @@ import { Hours } from '../../components/Hours';
 import { Pill } from '../../components/Pill';
 import { RowCard } from '../../components/Row';
 import { phaseOf } from '../../domain/agenda';
-import { marksAhead, tallyOf } from '../../domain/register';
+import { marksAhead, tallyOf, whyNoMarks } from '../../domain/register';
 import type { Session } from '../../domain/rows';
 import { getWorkState } from '../../domain/work';
-import { useBranchNames } from '../../hooks/useDesk';
+import { useAccess, useBranchNames } from '../../hooks/useDesk';
+import { useDraft } from '../../hooks/useDraft';
 import { useFormats } from '../../hooks/useFormats';
 import { useNow } from '../../hooks/useNow';
 import { useSavedWork } from '../../hooks/useOutbox';
@@ -21,10 +22,19 @@ export const SessionCard = memo(({ session }: { session: Session }) => {
   const formats = useFormats();
   const { id, branchId, derived } = session;
   const clock = formats.at(branchId);
-  const phase = phaseOf(session, useNow());
+  const now = useNow();
+  const phase = phaseOf(session, now);
+  const canMark = !whyNoMarks(useAccess(), session, derived.attendance, now);
   const entry = useSavedWork()('register', id);
 
-  const registerPill = () => {
+  const [draft] = useDraft('register', id);
+
+  const renderRegisterPill = () => {
+    if (draft && canMark) {
+      return (
+        <Pill tone="warn" icon="pencil-outline" label={t('sessions.unsaved')} />
+      );
+    }
     if (entry && getWorkState(entry) !== 'sent') {
       return <WorkPill entry={entry} />;
     }
@@ -61,7 +71,7 @@ export const SessionCard = memo(({ session }: { session: Session }) => {
         briefName(derived.mentorName),
         useBranchNames().onRow(branchId),
       )}
-      trailing={registerPill()}
+      trailing={renderRegisterPill()}
       onPress={() => navigation.navigate('Session', { id })}
     />
   );

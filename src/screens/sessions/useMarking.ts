@@ -53,8 +53,16 @@ export const useMarking = (
     changed: students.some(({ id }) => marks[id] !== saved?.[id]),
     mark: useCallback(
       (studentId: string, mark: Mark) =>
-        changeDraft(old => ({ marks: { ...old?.marks, [studentId]: mark } })),
-      [changeDraft],
+        changeDraft(previous => {
+          const changedMarks: Marks = { ...previous?.marks, [studentId]: mark };
+          if (saved?.[studentId] === mark) {
+            delete changedMarks[studentId];
+          }
+          return Object.keys(changedMarks).length > 0
+            ? { marks: changedMarks }
+            : null;
+        }),
+      [changeDraft, saved],
     ),
     markRestPresent: () =>
       changeDraft(old => ({

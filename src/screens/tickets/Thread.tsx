@@ -2,6 +2,7 @@ import { Fragment, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Badge } from '../../components/Badge';
+import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { RowCard } from '../../components/Row';
 import { Scroll } from '../../components/Scroll';
@@ -34,6 +35,13 @@ export const Thread = ({ ticket }: { ticket: Ticket }) => {
           title={dotted(t('bookings.one'), booking.slot.groupName)}
           detail={dotted(clock.dayTime(booking.slot.startsAt), booking.reason)}
           trailing={<Standing status={booking.status} />}
+        />
+      )}
+      {booking?.slot.cancelled && (
+        <Notice
+          tone="bad"
+          icon="calendar-remove"
+          text={t('failure.session-cancelled')}
         />
       )}
       {messages.map(({ authorId, text, at }, index) => (

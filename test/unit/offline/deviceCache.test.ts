@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { range, sumBy } from 'es-toolkit';
-import { DAY } from '../../../src/domain/time';
+import { DAY, HOUR } from '../../../src/domain/time';
 import { openDeviceCache } from '../../../src/offline/deviceCache';
 import { openShelf } from '../../../src/offline/shelf';
 import { buildPayment, buildTicket, START_TIME } from '../support/builders';
@@ -40,9 +40,12 @@ const cacheTicket = (id, { textLength = 10, updatedAt = START_TIME } = {}) => {
 };
 
 const listCachedIds = () =>
-  client.getQueriesData({}).map(([, data]) => data.row.id);
+  [...storedItems]
+    .filter(([key]) => key.includes('/cache/'))
+    .map(([, value]) => JSON.parse(value).data.value.row.id);
 
 beforeEach(async () => {
+  jest.spyOn(Date, 'now').mockReturnValue(START_TIME);
   storedItems = new Map();
   await reopenCache();
 });
@@ -103,7 +106,7 @@ describe('eviction', () => {
 
   test('entries from an earlier run count towards the limit', async () => {
     const textLength = MAX_CACHE_CHARACTERS / 2;
-    await cacheTicket('earlier', { textLength });
+    await cacheTicket('earlier', { textLength, updatedAt: START_TIME - HOUR });
     await reopenCache();
     await cacheTicket('later', { textLength, updatedAt: START_TIME + 1 });
 
@@ -121,12 +124,38 @@ describe('eviction', () => {
     expect(listCachedIds()).toEqual(['small']);
   });
 
-  test('an entry more than two days older than the newest is evicted', async () => {
-    await cacheTicket('expired', { updatedAt: START_TIME - 2 * DAY - 1 });
-    await cacheTicket('boundary', { updatedAt: START_TIME - 2 * DAY });
-    await cacheTicket('newest');
+  test('an entry more than eight days old is evicted', async () => {
+    await cacheTicket('expired', { updatedAt: START_TIME - 8 * DAY - 1 });
+    await cacheTicket('boundary', { updatedAt: START_TIME - 8 * DAY });
 
-    expect(listCachedIds()).toEqual(['boundary', 'newest']);
+    expect(listCachedIds()).toEqual(['boundary']);
+    expect(client.getQueryData(getQueryKey('expired'))).toBeUndefined();
+  });
+
+  test('an entry written while the clock was ahead evicts no other', async () => {
+    await cacheTicket('future', { updatedAt: START_TIME + 30 * DAY });
+    await cacheTicket('current');
+
+    expect(listCachedIds()).toEqual(['future', 'current']);
+  });
+
+  test('among entries of the same hour, the largest is evicted from storage only', async () => {
+    await cacheTicket('small', { textLength: MAX_CACHE_CHARACTERS * 0.3 });
+    await cacheTicket('large', {
+      textLength: MAX_CACHE_CHARACTERS * 0.8,
+      updatedAt: START_TIME + 1,
+    });
+
+    expect(listCachedIds()).toEqual(['small']);
+    expect(client.getQueryData(getQueryKey('large'))).toBeDefined();
+  });
+
+  test('at most 500 entries are stored', async () => {
+    for (const index of range(501)) {
+      await cacheTicket(`ticket-${index}`);
+    }
+
+    expect(storedItems.size).toBe(500);
   });
 });
 

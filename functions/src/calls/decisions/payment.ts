@@ -53,6 +53,14 @@ export const decidePayment = decision('decidePayment', {
       if (!source.exists) {
         throw refusal('not-found', 'The student to credit no longer exists');
       }
+      if (
+        (input.expectedAmountMinor ?? item.amountMinor) !== item.amountMinor
+      ) {
+        throw refusal(
+          'amount-changed',
+          'amountMinor differs from expectedAmountMinor',
+        );
+      }
       await credit(input.id, item, transaction, new Date(now));
     }
     return verdict(input, caller, now);

@@ -1,6 +1,6 @@
 import { feedbackDoc } from '../../../../src/domain/documents';
 import { derivedRow } from '../derivation';
-import { namedSession, slotOf } from './slots';
+import { namedSession, createSlot } from './slots';
 
 export const feedback = derivedRow('feedback', {
   schema: feedbackDoc,
@@ -15,7 +15,7 @@ export const feedback = derivedRow('feedback', {
   derive: (_item, { session, roster, register }) => ({
     branchId: session.branchId,
     groupId: session.groupId,
-    slot: slotOf(session),
+    slot: createSlot(session),
     students: roster.students.map(({ id, fullName }) => ({ id, fullName })),
     marks: register?.marks ?? {},
   }),

@@ -1,6 +1,6 @@
 import { lessonDoc } from '../../../../src/domain/documents';
 import { derivedRow } from '../derivation';
-import { slotOf } from './slots';
+import { createSlot } from './slots';
 
 export const lessons = derivedRow('lessons', {
   schema: lessonDoc,
@@ -12,6 +12,6 @@ export const lessons = derivedRow('lessons', {
   derive: (_lesson, [group, session]) => ({
     branchId: group.branchId,
     mentorId: group.mentorId,
-    slot: slotOf({ ...session, groupName: group.name }),
+    slot: createSlot({ ...session, groupName: group.name }),
   }),
 });

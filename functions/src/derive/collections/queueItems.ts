@@ -7,7 +7,7 @@ import {
 import { instant } from '../../../../src/domain/fields';
 import { WHOLE_SCHOOL } from '../../../../src/domain/rows';
 import { derivedRow } from '../derivation';
-import { namedSession, slotOf } from './slots';
+import { namedSession, createSlot } from './slots';
 
 /** The panel may say when an item was made. If not, it has waited since it was stored. */
 const dated = { createdAt: instant.optional().catch(undefined) };
@@ -26,7 +26,7 @@ export const bookings = derivedRow('bookings', {
     waitingSince: booking.createdAt,
     decidedByName: decider?.displayName ?? null,
     student: { fullName, phone },
-    slot: slotOf(session),
+    slot: createSlot(session),
   }),
 });
 

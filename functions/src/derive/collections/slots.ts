@@ -1,4 +1,4 @@
-import type { Slot } from '../../../../src/domain/rows';
+import type { Session, Slot } from '../../../../src/domain/rows';
 import type { Source } from '../sourceDocs';
 import type { Sources } from '../sources';
 
@@ -16,9 +16,16 @@ export const namedSession = async (id: string, sources: Sources) => {
   return { ...session, groupName: await groupNameOf(session, sources) };
 };
 
-export const slotOf = ({ groupName, room, startsAt, endsAt }: Slot): Slot => ({
+export const createSlot = ({
   groupName,
   room,
   startsAt,
   endsAt,
+  status,
+}: Slot & Pick<Session, 'status'>): Slot => ({
+  groupName,
+  room,
+  startsAt,
+  endsAt,
+  ...(status === 'cancelled' && { cancelled: true }),
 });

@@ -4,7 +4,7 @@ import { ticketDoc } from '../../../../src/domain/documents';
 import { derivedRow } from '../derivation';
 import type { Sources } from '../sources';
 import { Unusable } from '../unusable';
-import { namedSession, slotOf } from './slots';
+import { namedSession, createSlot } from './slots';
 
 /** The student's messages since staff last wrote. */
 export const unanswered = ({
@@ -56,7 +56,7 @@ export const tickets = derivedRow('tickets', {
           ? {
               status: booking.status,
               reason: booking.reason ?? null,
-              slot: slotOf(session),
+              slot: createSlot(session),
             }
           : null,
       authorIds,
