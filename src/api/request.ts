@@ -23,6 +23,7 @@ const REASONS: Record<string, FailureReason> = {
   'not-found': 'not-found',
   aborted: 'busy',
   'resource-exhausted': 'busy',
+  'functions/resource-exhausted': 'busy',
   'failed-precondition': 'unexpected',
   'invalid-argument': 'unexpected',
   'auth/invalid-credential': 'wrong-login',

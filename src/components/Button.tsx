@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   // Side by side where the words fit, else one under the other.
-  inRow: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  inRow: { flexGrow: 1, minWidth: '38%', maxWidth: '100%' },
 });

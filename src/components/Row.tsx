@@ -25,6 +25,19 @@ export interface RowProps {
   hint?: string;
 }
 
+const MIN_TEXT_WIDTH = 104;
+const CHARACTER_WIDTH = 8.6;
+
+/** Estimates the width at which `title` takes two lines and breaks inside no word or phone number. */
+const estimateTextWidth = (title: string) => {
+  const wordLengths = title.split(/[ -](?!\d)/).map(word => word.length);
+  const characterCount = Math.max(title.length / 2, ...wordLengths);
+  return (
+    Math.max(MIN_TEXT_WIDTH, characterCount * CHARACTER_WIDTH) *
+    PixelRatio.getFontScale()
+  );
+};
+
 export const Row = ({
   title,
   label,
@@ -42,7 +55,7 @@ export const Row = ({
     <>
       {leading}
       <View style={styles.body}>
-        <View style={styles.words}>
+        <View style={[styles.text, { flexBasis: estimateTextWidth(title) }]}>
           {!!label && <Txt kind="second">{label}</Txt>}
           <Txt kind="strong">{title}</Txt>
           {!!detail && (
@@ -93,10 +106,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
   },
-  words: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 104 * PixelRatio.getFontScale(),
-  },
+  text: { flexGrow: 1, flexShrink: 1 },
   alarming: { color: tones.bad.ink },
 });

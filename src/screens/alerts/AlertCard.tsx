@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
@@ -22,17 +23,17 @@ export const AlertCard = ({
   const { t } = useTranslation();
   const formats = useFormats();
   const { icon, tone } = QUEUES[ALERTS[kind].queue];
+  const sessionLine = dotted(
+    slot?.groupName,
+    slot && formats.at(branchId).dayTime(slot.startsAt),
+    slot && kind === 'room' && formats.room(slot.room),
+    useBranchNames().onRow(branchId),
+  );
   return (
     <RowCard
       leading={<Badge icon={icon} tone={read ? 'plain' : tone} />}
       title={t(`alerts.kind.${kind}`)}
-      detail={dotted(
-        studentName,
-        slot?.groupName,
-        slot && formats.at(branchId).dayTime(slot.startsAt),
-        slot && kind === 'room' && formats.room(slot.room),
-        useBranchNames().onRow(branchId),
-      )}
+      detail={compact([studentName, sessionLine]).join('\n')}
       trailing={trailing}
       onPress={onPress}
     />

@@ -51,6 +51,7 @@ export const BoardScreen = () => {
     },
   };
   const queues = queuesOf(access);
+  const isEmpty = queues.every(name => countOf(name) === 0);
   return (
     <CountsPage
       testID="board"
@@ -60,7 +61,7 @@ export const BoardScreen = () => {
     >
       {may(access, 'session.read') && <NowCard />}
       {may(access, 'attendance.mark') && <UntakenLine />}
-      {queues.every(name => countOf(name) === 0) && (
+      {isEmpty && (
         <Blank
           icon="check-all"
           tone="good"
@@ -68,7 +69,9 @@ export const BoardScreen = () => {
           hint={t('board.emptyHint')}
         />
       )}
-      {queues.length > 0 && <CountsHeading load={load} />}
+      {queues.length > 0 && (
+        <CountsHeading load={load} isTitleHidden={isEmpty} />
+      )}
       <Line wrap>
         {queues.map(name => (
           <Tile key={name} name={name} count={countOf(name)} time={load.time} />

@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { Page, type PageProps } from '../../components/Page';
 import { RefreshButton } from '../../components/RefreshButton';
 import { Scroll } from '../../components/Scroll';
-import { Line } from '../../components/Stack';
+import { Line, Stack } from '../../components/Stack';
 import { SECOND } from '../../domain/time';
 import { useDesk } from '../../hooks/useDesk';
 import { countsQuery } from '../../offline/queries';
@@ -19,11 +19,19 @@ import { BranchFilter } from './BranchFilter';
 
 const RECOUNT_AFTER = 30 * SECOND;
 
-export const CountsHeading = ({ load }: { load: LoadState }) => {
+export const CountsHeading = ({
+  load,
+  isTitleHidden,
+}: {
+  load: LoadState;
+  isTitleHidden?: boolean;
+}) => {
   const { t } = useTranslation();
   return (
-    <Line spread style={styles.heading}>
-      <Heading title={t('board.waiting')} />
+    <Line style={styles.heading}>
+      <Stack grow>
+        {!isTitleHidden && <Heading title={t('board.waiting')} />}
+      </Stack>
       <RefreshButton load={load} />
     </Line>
   );
