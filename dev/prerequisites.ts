@@ -11,7 +11,7 @@ export const requireEmulatorTools = () => {
   }
   if (!onPath('java')) {
     throw new Error(
-      'Java is missing: the Firestore emulator needs a JDK (21 is best) on PATH.',
+      'Java is missing: the Firestore emulator needs JDK 17 or later on PATH.',
     );
   }
 };

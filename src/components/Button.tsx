@@ -1,6 +1,7 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, PixelRatio, StyleSheet } from 'react-native';
 import { colors, radius, size, space, tones } from '../utils/theme';
 import { Icon, type IconName } from './Icon';
+import { Line } from './Stack';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 
@@ -35,18 +36,24 @@ export const Button = ({
   const { ink, tint } = LOOKS[look];
   return (
     <Tap
+      aria-label={label}
       aria-busy={busy}
       onPress={() => busy || onPress()}
       style={[styles.button, inRow && styles.inRow, { backgroundColor: tint }]}
     >
-      {busy ? (
-        <ActivityIndicator color={ink} aria-hidden />
-      ) : (
-        icon && <Icon name={icon} size={20} color={ink} />
+      <Line gap="xs" style={[styles.content, busy && styles.hidden]}>
+        {icon && <Icon name={icon} size={20} color={ink} />}
+        <Txt kind="button" color={ink} centered>
+          {label}
+        </Txt>
+      </Line>
+      {busy && (
+        <ActivityIndicator
+          color={ink}
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+        />
       )}
-      <Txt kind="button" color={ink} centered>
-        {label}
-      </Txt>
     </Tap>
   );
 };
@@ -55,13 +62,12 @@ const styles = StyleSheet.create({
   button: {
     minHeight: size.button,
     borderRadius: radius.pill,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     paddingVertical: 4,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: 8,
   },
-  // Side by side where the words fit, else one under the other.
-  inRow: { flexGrow: 1, minWidth: '38%', maxWidth: '100%' },
+  content: { justifyContent: 'center' },
+  hidden: { opacity: 0 },
+  // Equal widths. With large text, the minimum width stacks the buttons.
+  inRow: { flex: 1, minWidth: 120 * Math.min(PixelRatio.getFontScale(), 1.9) },
 });

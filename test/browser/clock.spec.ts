@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { DAY, HOUR, inZone, MINUTE, nextMidnight } from '../../src/domain/time';
 import { addSession, read } from '../support/panel';
 import { findRequests, waitUntilCached, waitUntilIdle } from './support/driver';
@@ -107,6 +108,8 @@ test('rows on screen are reloaded after five minutes', async ({
     'sessions',
     addSession(group, { startsAt: getDateInHours(3) }),
   );
+  // A boardCounts response would set the app's clock back to the server's.
+  await phone.page.route(/boardCounts/, noop);
   await phone.page.clock.fastForward(5 * MINUTE);
   await expect(phone.rows).toHaveCount(2);
 });
