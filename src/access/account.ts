@@ -112,9 +112,11 @@ export const createAccount = (storage: DeviceStorage, push?: PushChannel) => {
         await sweep(storage, COPIES);
         const { user } = await proveIdentity(email, password);
         try {
-          const counting = loadCounts(null);
-          counting.catch(noop);
-          const map = await loadAccess();
+          // The map is requested first, so that the Board renders while the counts arrive.
+          const pendingMap = loadAccess();
+          const pendingCounts = loadCounts(null);
+          pendingCounts.catch(noop);
+          const map = await pendingMap;
           // An earlier sign-in that timed out can still complete and replace Auth's user.
           if (map.userId !== user.uid) {
             throw new Failure('unexpected');
@@ -124,7 +126,7 @@ export const createAccount = (storage: DeviceStorage, push?: PushChannel) => {
           desk.client
             .query({
               ...countsQuery(null),
-              queryFn: () => counting,
+              queryFn: () => pendingCounts,
               retry: false,
             })
             .catch(noop);

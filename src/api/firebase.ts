@@ -16,8 +16,8 @@ export const connectFirebase = (
   { options, prepare }: FirebaseSettings,
   secrets: SecretStore,
 ): void => {
-  // Firestore would log each failed request whole, with students' marks in it.
-  setLogLevel('error');
+  // Firestore would log every failed request, with students' marks in it. The app reports failures itself.
+  setLogLevel('silent');
   const app = initializeApp(options);
   connected = {
     auth: initializeAuth(app, { persistence: splitPersistence(secrets) }),

@@ -27,14 +27,20 @@ interface Props extends RowProps {
 /** A row with shortcuts behind it. Each must also be a button on the row's own screen. */
 export const SwipeRow = ({ actions, onPress, ...row }: Props) => {
   const swipeable = useRef<SwipeableMethods>(null);
-  const [position, setPosition] = useState<'shut' | 'moving' | 'open'>('shut');
+  const [position, setPosition] = useState<'closed' | 'moving' | 'open'>(
+    'closed',
+  );
 
   const renderActions = () => (
-    <Line gap="xs" aria-hidden={position === 'shut'} style={styles.actions}>
+    <Line
+      gap="xs"
+      aria-hidden={position === 'closed'}
+      style={[styles.actions, position === 'closed' && styles.hidden]}
+    >
       {actions.map(action => (
         <Tap
           key={action.label}
-          disabled={position === 'shut'}
+          disabled={position === 'closed'}
           onPress={() => {
             swipeable.current?.close();
             action.onPress();
@@ -61,13 +67,13 @@ export const SwipeRow = ({ actions, onPress, ...row }: Props) => {
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={() => setPosition('moving')}
       onSwipeableOpen={() => setPosition('open')}
-      onSwipeableClose={() => setPosition('shut')}
+      onSwipeableClose={() => setPosition('closed')}
       containerStyle={styles.container}
     >
       <RowCard
         {...row}
         onPress={() => {
-          if (position === 'shut') {
+          if (position === 'closed') {
             onPress?.();
           } else if (position === 'open') {
             swipeable.current?.close();
@@ -81,6 +87,8 @@ export const SwipeRow = ({ actions, onPress, ...row }: Props) => {
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },
   actions: { alignItems: 'stretch', paddingLeft: space.xs },
+  // Otherwise the actions show around the card's rounded corners.
+  hidden: { opacity: 0 },
   action: {
     minWidth: 68,
     paddingHorizontal: space.sm,

@@ -2,14 +2,16 @@ import express from 'express';
 import { serveWorkbench } from '../../dev/server/workbench';
 import { webBuildFolder } from '../../dev/webBuild';
 import { runningEmulators } from '../emulator/environment';
-import { db } from '../support/panel';
+import { addStudent, db } from '../support/panel';
 import { expect, test as base } from './support/fixtures';
 import { createBookings, expectDocument } from './support/school';
 
 const test = base.extend({
   /** The workbench, with a manager signed in on its first phone. */
   workbench: async ({ page }, provide) => {
-    const { manager } = await createBookings();
+    const { manager, branch } = await createBookings();
+    // The workbench books only a student who is outside the session's group.
+    await addStudent(branch);
     const { origin, stop } = await serveWorkbench({
       db,
       emulators: runningEmulators(),
