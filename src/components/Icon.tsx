@@ -2,6 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { colors } from '../utils/theme';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -13,6 +14,8 @@ interface Props {
 }
 
 /** Decoration: whatever holds it carries the name. */
-export const Icon = ({ name, size = 22, color = colors.second }: Props) => (
-  <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />
+export const Icon = memo(
+  ({ name, size = 22, color = colors.second }: Props) => (
+    <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />
+  ),
 );

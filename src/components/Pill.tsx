@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, tones, type Tone } from '../utils/theme';
 import { Icon, type IconName } from './Icon';
@@ -9,7 +10,7 @@ interface Props {
   icon?: IconName;
 }
 
-export const Pill = ({ label, tone = 'plain', icon }: Props) => {
+export const Pill = memo(({ label, tone = 'plain', icon }: Props) => {
   const { ink, tint } =
     tone === 'solid'
       ? { ink: colors.onDark, tint: colors.primary }
@@ -22,7 +23,7 @@ export const Pill = ({ label, tone = 'plain', icon }: Props) => {
       </Txt>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   pill: {

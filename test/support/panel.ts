@@ -1,4 +1,4 @@
-/** Writes documents as the admin panel does: the spec's fields and nothing more. */
+/** Writes documents as the admin panel does: the contract's fields and nothing more. */
 import { randomUUID } from 'node:crypto';
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';

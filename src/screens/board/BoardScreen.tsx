@@ -40,14 +40,13 @@ export const BoardScreen = () => {
   const { load: countsLoad, countOf } = useCounts();
   const load = {
     ...countsLoad,
-    refresh: () => {
-      const countsRefresh = countsLoad.refresh();
-      // The Now card and the untaken line. The spinner waits only for the counts.
+    refresh: async () => {
+      await countsLoad.refresh();
+      // The Now card and the untaken line load afterwards, so that they do not delay the counts.
       void client.invalidateQueries({
         queryKey: ['sessions', 'list'],
         type: 'active',
       });
-      return countsRefresh;
     },
   };
   const queues = queuesOf(access);

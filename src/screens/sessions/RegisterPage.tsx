@@ -1,14 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
-import { Blank } from '../../components/Blank';
 import { Button } from '../../components/Button';
 import { Dock } from '../../components/Dock';
 import { Complaint } from '../../components/Field';
-
 import { Page } from '../../components/Page';
-import { useScrollProps } from '../../components/Scroll';
 import { useScrollToRow } from '../../components/useScrollToRow';
 import { whyNoMarks } from '../../domain/register';
 import type { Roster, Session } from '../../domain/rows';
@@ -21,8 +17,7 @@ import type { useRegister } from '../../hooks/useRegister';
 import { dotted } from '../../utils/names';
 import { useFeedbackItem } from '../feedback/useFeedbackItem';
 import { WorkNotice } from '../shared/WorkStatus';
-import { RegisterRow } from './RegisterRow';
-import { RegisterHeader } from './RegisterHeader';
+import { MarksContext, RegisterList } from './RegisterList';
 import { useMarking } from './useMarking';
 
 type Props = ReturnType<typeof useRegister> & {
@@ -131,35 +126,17 @@ export const RegisterPage = ({
       load={load}
       dock={dock()}
     >
-      <FlatList
-        {...useScrollProps(load)}
-        {...listProps}
-        data={students}
-        windowSize={5}
-        ListHeaderComponent={
-          <RegisterHeader
-            session={session}
-            marks={marks}
-            unmarked={marking.unmarked.length}
-            obstacle={obstacle}
-          />
-        }
-        ListEmptyComponent={
-          <Blank
-            icon="account-group-outline"
-            title={t('groups.noStudents')}
-            hint={t('groups.noStudentsHint')}
-          />
-        }
-        renderItem={({ item }) => (
-          <RegisterRow
-            student={item}
-            mark={marks[item.id]}
-            missed={tried && !marks[item.id]}
-            onMark={obstacle ? undefined : marking.mark}
-          />
-        )}
-      />
+      <MarksContext value={marks}>
+        <RegisterList
+          session={session}
+          students={students}
+          obstacle={obstacle}
+          load={load}
+          listProps={listProps}
+          highlightsUnmarked={tried}
+          onMark={obstacle ? undefined : marking.mark}
+        />
+      </MarksContext>
     </Page>
   );
 };

@@ -25,7 +25,9 @@ export const RoomPicker = ({ session }: { session: Session }) => {
   const access = useAccess();
   const formats = useFormats();
   const { decide, pending } = useDecision('changeRoom');
-  const sameDay = useList(sessionsOn(access, session.startsAt)).rows;
+  const sameDay = useList(sessionsOn(access, session.startsAt), {
+    isSecondary: true,
+  }).rows;
 
   const choices = freeRooms(
     access.branches.find(({ id }) => id === session.branchId)?.rooms ?? [],
