@@ -21,18 +21,18 @@ interface RowOptions {
   highlightsUnmarked: boolean;
 }
 
-interface HeaderProps {
+interface RegisterSummaryProps {
   session: Session;
   students: Student[];
   obstacle: OutboxRefusal | null;
 }
 
-interface Props extends RowOptions, HeaderProps {
+interface Props extends RowOptions, RegisterSummaryProps {
   load: LoadState;
   listProps: ReturnType<typeof useScrollToRow<Student>>[0];
 }
 
-const ConnectedHeader = ({ students, ...props }: HeaderProps) => {
+const ConnectedHeader = ({ students, ...props }: RegisterSummaryProps) => {
   const marks = use(MarksContext);
   const unmarkedCount = students.filter(({ id }) => !marks[id]).length;
   return <RegisterHeader {...props} marks={marks} unmarked={unmarkedCount} />;
