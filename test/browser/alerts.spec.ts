@@ -89,6 +89,9 @@ test('a tapped notification for a decided booking shows who handled it', async (
     operationId: 'verify-1',
     decision: 'verified',
   });
+  await expectDocument('bookings', message.itemId, {
+    derived: { decidedByName: 'Anna Kim' },
+  });
   await phone.push.emit({ ...message, opened: true });
   await expect(phone.getText('Verified · Anna Kim')).toBeVisible();
 });
